@@ -1,0 +1,4 @@
+import { exportIcons } from './export-icons';
+import { exportImages } from './export-images';
+
+void Promise.all([exportImages(), exportIcons()]);

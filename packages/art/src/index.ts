@@ -1,0 +1,3 @@
+export * from './level-images';
+export * from './mascot-images';
+export * from './portrait-images';
