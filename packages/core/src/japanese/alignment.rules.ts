@@ -32,6 +32,8 @@ interface Reading {
   text: string;
   foldedText: string;
   wordByStart: Map<number, string>;
+  /** The offsets in `text` at which the kana has punctuation. */
+  punctuationOffsets: Set<number>;
 }
 
 interface Path {
@@ -49,7 +51,7 @@ const MAX_READING_LENGTH_PER_CHARACTER = 8;
 const INNER_PUNCTUATION = `(?<=[${ALPHANUMERIC}])[-,.:/&'〜 ，．：](?=[${ALPHANUMERIC}])`;
 const RUBY_RUN = `(?:[${KANJI}${ALPHANUMERIC}${SPOKEN_SYMBOLS}]|${INNER_PUNCTUATION})+`;
 const TOKEN_PATTERN = new RegExp(`(${RUBY_RUN})|([${KANA}])|[^]`, 'gu');
-const SPOKEN_RUN_PATTERN = new RegExp(`[${SPOKEN}]+`, 'gu');
+const WORD_OR_PUNCTUATION_PATTERN = new RegExp(`([${SPOKEN}]+)|\\S`, 'gu');
 const KANA_ONLY_PATTERN = new RegExp(`^[${KANA}]+$`);
 
 function tokenize(ja: string): Token[] {
@@ -61,26 +63,33 @@ function tokenize(ja: string): Token[] {
 
 function parseReading(kana: string): Reading | null {
   const wordByStart = new Map<number, string>();
+  const punctuationOffsets = new Set<number>();
   let text = '';
-  for (const word of kana.replaceAll('|', '').match(SPOKEN_RUN_PATTERN) ?? []) {
-    wordByStart.set(text.length, word);
-    text += word;
+  for (const [, word] of kana.replaceAll('|', '').matchAll(WORD_OR_PUNCTUATION_PATTERN)) {
+    if (word === undefined) {
+      punctuationOffsets.add(text.length);
+    } else {
+      wordByStart.set(text.length, word);
+      text += word;
+    }
   }
   if (!KANA_ONLY_PATTERN.test(text)) return null;
-  return { text, foldedText: foldKatakana(text), wordByStart };
+  return { text, foldedText: foldKatakana(text), wordByStart, punctuationOffsets };
 }
 
 /**
  * Lists the offsets at which `token` can end when it starts at `start`. Each disagreement with
- * the word boundaries of `reading` costs 1.
+ * the word boundaries or the punctuation of `reading` costs 1.
  */
 function listSteps(token: Token, reading: Reading, start: number): { end: number; cost: number }[] {
-  const { text, foldedText, wordByStart } = reading;
+  const { text, foldedText, wordByStart, punctuationOffsets } = reading;
   if (token.kind === 'kana') {
     return foldedText[start] === foldKatakana(token.text) ? [{ end: start + 1, cost: 0 }] : [];
   }
   let cost = wordByStart.has(start) || start === text.length ? 0 : 1;
-  if (token.kind === 'punctuation') return [{ end: start, cost }];
+  if (token.kind === 'punctuation') {
+    return [{ end: start, cost: punctuationOffsets.has(start) ? cost : cost + 1 }];
+  }
   if (DEPENDENT_KANA.includes(text.charAt(start))) return [];
 
   const steps = [];
@@ -88,6 +97,7 @@ function listSteps(token: Token, reading: Reading, start: number): { end: number
   for (let end = start + 1; end <= Math.min(text.length, start + maxLength); end++) {
     steps.push({ end, cost });
     if (wordByStart.has(end)) cost += 1;
+    if (punctuationOffsets.has(end)) cost += 1;
   }
   return steps;
 }
