@@ -1,0 +1,80 @@
+import { alignFurigana, splitJapaneseWords, type TextRange } from '@tabimikan/core';
+
+interface Segment {
+  text: string;
+  reading: string | null;
+}
+
+/** One column of a word: base text with an optional reading above it. */
+export interface TextStack extends Segment {
+  isHighlighted: boolean;
+  isHighlightStart: boolean;
+  isHighlightEnd: boolean;
+  /** True when no adjacent stack has a reading, so this reading may extend over its neighbours. */
+  canOverhang: boolean;
+}
+
+interface PositionedSegment extends Segment, TextRange {
+  wordIndex: number;
+}
+
+/** Returns the stacks of each word. A `kana` that does not align with `ja` gives no readings. */
+export function buildWordStacks(
+  ja: string,
+  kana: string | null,
+  highlights: readonly TextRange[],
+): TextStack[][] {
+  const words = (kana === null ? null : alignFurigana(ja, kana)) ?? splitJapaneseWords(ja);
+  const segments = positionSegments(words).flatMap((segment) =>
+    splitAtHighlights(segment, highlights),
+  );
+  const isHighlighted = segments.map((segment) =>
+    highlights.some(({ start, end }) => start < segment.end && end > segment.start),
+  );
+
+  const wordStacks = words.map((): TextStack[] => []);
+  segments.forEach(({ text, reading, wordIndex }, index) => {
+    const isStackHighlighted = isHighlighted[index] === true;
+    wordStacks[wordIndex]?.push({
+      text,
+      reading,
+      isHighlighted: isStackHighlighted,
+      isHighlightStart: isStackHighlighted && !isHighlighted[index - 1],
+      isHighlightEnd: isStackHighlighted && !isHighlighted[index + 1],
+      canOverhang: !segments[index - 1]?.reading && !segments[index + 1]?.reading,
+    });
+  });
+  return wordStacks;
+}
+
+function positionSegments(words: readonly { segments: readonly Segment[] }[]): PositionedSegment[] {
+  let offset = 0;
+  return words.flatMap(({ segments }, wordIndex) =>
+    segments.map((segment) => {
+      const start = offset;
+      offset += segment.text.length;
+      return { ...segment, wordIndex, start, end: offset };
+    }),
+  );
+}
+
+/** A segment with a reading is not split, because the reading belongs to all of its text. */
+function splitAtHighlights(
+  segment: PositionedSegment,
+  highlights: readonly TextRange[],
+): PositionedSegment[] {
+  if (segment.reading !== null) return [segment];
+  const innerOffsets = highlights
+    .flatMap(({ start, end }) => [start, end])
+    .filter((offset) => offset > segment.start && offset < segment.end);
+  const starts = [...new Set([segment.start, ...innerOffsets])].sort((left, right) => left - right);
+  return starts.map((start, index) => {
+    const end = starts[index + 1] ?? segment.end;
+    return {
+      ...segment,
+      start,
+      end,
+      text: segment.text.slice(start - segment.start, end - segment.start),
+    };
+  });
+}
