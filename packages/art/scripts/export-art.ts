@@ -1,4 +1,5 @@
+import { exportAnimations } from './export-animations';
 import { exportIcons } from './export-icons';
 import { exportImages } from './export-images';
 
-void Promise.all([exportImages(), exportIcons()]);
+void Promise.all([exportImages(), exportIcons(), exportAnimations()]);

@@ -10,7 +10,7 @@ const ICON_SIZE = 1024;
 const SAFE_ZONE_VIEW_BOX = '-448 -370 1920 1920';
 
 /** Colours that the monochrome icon leaves transparent: eyes, mouth, hat band, brim edge. */
-const CUTOUT_COLORS = ['#3A2A20', '#6B2A1C', '#CF4231', '#E8543F', '#F6846C', '#DCA650'];
+const CUTOUT_COLORS = ['#3A2A20', '#6B2A1C', '#FF8C86', '#CF4231', '#E8543F', '#F6846C', '#DCA650'];
 
 function renderIcon(svg: string): Sharp {
   return sharp(Buffer.from(svg)).resize(ICON_SIZE, ICON_SIZE);
