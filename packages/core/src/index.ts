@@ -2,6 +2,7 @@ export * from './allowance.rules';
 export * from './callable-error';
 export * from './callable.schema';
 export * from './content.schema';
+export * from './entitlement.rules';
 export * from './entitlement.schema';
 export * from './japanese';
 export * from './learner-text.rules';
