@@ -1,12 +1,13 @@
-import { alignFurigana, splitJapaneseWords, type TextRange } from '@tabimikan/core';
-
-interface Segment {
-  text: string;
-  reading: string | null;
-}
+import {
+  alignFurigana,
+  type FuriganaSegment,
+  type FuriganaWord,
+  splitJapaneseWords,
+  type TextRange,
+} from '@tabimikan/core';
 
 /** One column of a word: base text with an optional reading above it. */
-export interface TextStack extends Segment {
+export interface TextStack extends FuriganaSegment {
   isHighlighted: boolean;
   isHighlightStart: boolean;
   isHighlightEnd: boolean;
@@ -14,7 +15,7 @@ export interface TextStack extends Segment {
   canOverhang: boolean;
 }
 
-interface PositionedSegment extends Segment, TextRange {
+interface PositionedSegment extends FuriganaSegment, TextRange {
   wordIndex: number;
 }
 
@@ -47,7 +48,7 @@ export function buildWordStacks(
   return wordStacks;
 }
 
-function positionSegments(words: readonly { segments: readonly Segment[] }[]): PositionedSegment[] {
+function positionSegments(words: readonly FuriganaWord[]): PositionedSegment[] {
   let offset = 0;
   return words.flatMap(({ segments }, wordIndex) =>
     segments.map((segment) => {
