@@ -17,6 +17,7 @@ import type { Model } from './model/model';
 import { createPracticeService } from './practice/practice.service';
 import { createReportService } from './practice/report.service';
 import { createSessionRepository } from './practice/session.repository';
+import { createTurnService } from './practice/turn.service';
 
 export interface HandlerDependencies {
   documentStore: DocumentStore;
@@ -56,11 +57,12 @@ export function createHandlers(dependencies: HandlerDependencies): Handlers {
   const entitlements = createEntitlementService(dependencies);
   const account = createAccountService(dependencies);
   const reports = createReportService({ ...dependencies, sessions });
-  const practice = createPracticeService({ ...dependencies, sessions, allowance, entitlements });
+  const practice = createPracticeService({ sessions, allowance, entitlements });
+  const turns = createTurnService({ ...dependencies, sessions, allowance });
 
   return {
     startPractice: createHandler(CALLABLE_SCHEMAS.startPractice, practice.startPractice),
-    sendTurn: createHandler(CALLABLE_SCHEMAS.sendTurn, practice.sendTurn),
+    sendTurn: createHandler(CALLABLE_SCHEMAS.sendTurn, turns.sendTurn),
     endPractice: createHandler(CALLABLE_SCHEMAS.endPractice, practice.endPractice),
     checkEntitlement: createHandler(CALLABLE_SCHEMAS.checkEntitlement, (uid, input) =>
       entitlements.checkEntitlement(uid, input?.receipts ?? []),

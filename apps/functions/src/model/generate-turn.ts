@@ -1,0 +1,75 @@
+import type { ReplyChunk, Turn } from '@tabimikan/core';
+import { ModelError, type Model, type TokenUsage, type TurnContext } from './model';
+import { parseModelOutput, parseReplyChunk } from './parse-model-output';
+import { buildTurn } from './turn.rules';
+
+/** Covers both attempts, and leaves room within the app's 20 s deadline. */
+export const MODEL_DEADLINE_MS = 16_000;
+
+interface GenerateTurnOptions {
+  onChunk?: (chunk: ReplyChunk) => void;
+  /** Receives the first attempt's error. A rejection cancels the second attempt. */
+  beforeRetry?: (error: ModelError) => Promise<void>;
+}
+
+interface GeneratedTurn {
+  turn: Turn;
+  /** The usage of the attempt that succeeded. */
+  usage: TokenUsage | null;
+}
+
+async function runWithDeadline<Result>(
+  run: (signal: AbortSignal) => Promise<Result>,
+): Promise<Result> {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const deadline = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => {
+      reject(new ModelError('model-timeout', `No complete reply in ${MODEL_DEADLINE_MS} ms`));
+      controller.abort();
+    }, MODEL_DEADLINE_MS);
+  });
+  try {
+    return await Promise.race([deadline, run(controller.signal)]);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Calls `onChunk` only when the reply text changes, not for the fields after it. */
+function createOutputListener(
+  onChunk: GenerateTurnOptions['onChunk'],
+): (partialOutput: string) => void {
+  let lastChunk: ReplyChunk | null = null;
+  return (partialOutput) => {
+    const chunk = parseReplyChunk(partialOutput);
+    if (chunk === null) return;
+    if (chunk.replyJa === lastChunk?.replyJa && chunk.replyZh === lastChunk.replyZh) return;
+    lastChunk = chunk;
+    onChunk?.(chunk);
+  };
+}
+
+/** Generates and validates one turn, with one retry of a retryable `ModelError`. */
+export function generateTurn(
+  model: Model,
+  context: TurnContext,
+  { onChunk, beforeRetry }: GenerateTurnOptions = {},
+): Promise<GeneratedTurn> {
+  const onOutput = createOutputListener(onChunk);
+
+  async function runAttempt(signal: AbortSignal): Promise<GeneratedTurn> {
+    const { output, usage } = await model.complete(context, { signal, onOutput });
+    return { turn: buildTurn(context, parseModelOutput(output)), usage };
+  }
+
+  return runWithDeadline(async (signal) => {
+    try {
+      return await runAttempt(signal);
+    } catch (error) {
+      if (signal.aborted || !(error instanceof ModelError) || !error.isRetryable) throw error;
+      await beforeRetry?.(error);
+      return runAttempt(signal);
+    }
+  });
+}

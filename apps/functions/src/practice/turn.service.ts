@@ -1,0 +1,108 @@
+import { CallableError, type CallableInput, type ReplyChunk, type Turn } from '@tabimikan/core';
+import { MAX_MODEL_CALLS_PER_MINUTE } from '../allowance/allowance.rules';
+import type { AllowanceService } from '../allowance/allowance.service';
+import type { Logger } from '../logger';
+import { generateTurn } from '../model/generate-turn';
+import { ModelError, type Model } from '../model/model';
+import type { SessionRepository } from './session.repository';
+import type { Session } from './session.schema';
+import { getSubScene } from './sub-scenes';
+
+interface TurnDependencies {
+  sessions: SessionRepository;
+  allowance: AllowanceService;
+  model: Model;
+  logger: Logger;
+}
+
+interface TurnService {
+  sendTurn(
+    uid: string,
+    input: CallableInput<'sendTurn'>,
+    sendChunk?: (chunk: ReplyChunk) => void,
+  ): Promise<Turn>;
+}
+
+function assertAcceptsTurn({ turns, result }: Session, turnIndex: number): void {
+  if (result !== null || turns.at(-1)?.isFinished) {
+    throw new CallableError('session-over', 'The session accepts no more turns');
+  }
+  if (turnIndex !== turns.length) {
+    throw new CallableError(
+      'turn-out-of-order',
+      `Expected turnIndex ${turns.length}, received ${turnIndex}`,
+    );
+  }
+}
+
+function assertReserved(isReserved: boolean): void {
+  if (isReserved) return;
+  throw new CallableError(
+    'rate-limit',
+    `Reached ${MAX_MODEL_CALLS_PER_MINUTE} model calls in one minute`,
+  );
+}
+
+export function createTurnService({
+  sessions,
+  allowance,
+  model,
+  logger,
+}: TurnDependencies): TurnService {
+  /** Returns the turn stored at `turnIndex`, which a concurrent send may have written first. */
+  async function storeTurn(
+    uid: string,
+    sessionId: string,
+    turnIndex: number,
+    turn: Turn,
+  ): Promise<Turn> {
+    const { turns } = await sessions.update(uid, sessionId, (session) => {
+      if (turnIndex < session.turns.length) return session;
+      assertAcceptsTurn(session, turnIndex);
+      return { ...session, turns: [...session.turns, turn] };
+    });
+    return turns[turnIndex] ?? turn;
+  }
+
+  return {
+    async sendTurn(uid, { sessionId, text, turnIndex: requestedIndex }, sendChunk) {
+      // These delay the first chunk, so they run in parallel. A repeated turn wastes a reservation.
+      const [session, isReserved] = await Promise.all([
+        sessions.get(uid, sessionId),
+        allowance.reserveModelCall(uid),
+      ]);
+      const turnIndex = requestedIndex ?? session.turns.length;
+      const storedTurn = session.turns[turnIndex];
+      if (storedTurn !== undefined) return storedTurn;
+      assertAcceptsTurn(session, turnIndex);
+      assertReserved(isReserved);
+
+      const { subSceneId, variationEn, turns: earlierTurns } = session;
+      const logFields = { subSceneId, turnIndex };
+      const logModelError = (error: unknown): void => {
+        if (!(error instanceof ModelError)) return;
+        const { reason, message: detail } = error;
+        logger.warn('Model call failed', { ...logFields, reason, detail });
+      };
+
+      try {
+        const { turn, usage } = await generateTurn(
+          model,
+          { subScene: getSubScene(subSceneId), variationEn, earlierTurns, text },
+          {
+            onChunk: sendChunk,
+            beforeRetry: async (error) => {
+              logModelError(error);
+              assertReserved(await allowance.reserveModelCall(uid));
+            },
+          },
+        );
+        logger.info('Turn generated', { ...logFields, ...usage });
+        return await storeTurn(uid, sessionId, turnIndex, turn);
+      } catch (error) {
+        logModelError(error);
+        throw error;
+      }
+    },
+  };
+}

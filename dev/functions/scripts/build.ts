@@ -1,0 +1,3 @@
+import { bundleFunctions } from '@tabimikan/functions/scripts/bundle-functions';
+
+void bundleFunctions();

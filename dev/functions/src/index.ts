@@ -1,0 +1,61 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { FUNCTIONS_REGION } from '@tabimikan/core';
+import type { Clock } from '@tabimikan/functions/src/clock';
+import { createFunctions, type CloudFunction } from '@tabimikan/functions/src/create-functions';
+import type { Model } from '@tabimikan/functions/src/model/model';
+import { parseModelSettings } from '@tabimikan/functions/src/model/model-settings';
+import { createOpenAiModel } from '@tabimikan/functions/src/model/openai-model';
+import { createFakeModel } from '@tabimikan/functions/test/fake-model';
+import { onCall } from 'firebase-functions/https';
+import { parseDevOptions, type DevOptions } from './dev-options.schema';
+import { createFakePurchaseVerifiers } from './fake-purchase-verifier';
+import { createScriptedModel } from './scripted-model';
+
+/** Slow enough to see the reply stream. */
+const SCRIPTED_CHUNK_DELAY_MS = 12;
+
+const { MODEL_API_KEY, MODEL_BASE_URL, MODEL_NAME } = process.env;
+const modelSettings =
+  MODEL_API_KEY && MODEL_BASE_URL && MODEL_NAME ? parseModelSettings(process.env) : null;
+const workingModel = modelSettings
+  ? createOpenAiModel(modelSettings)
+  : createScriptedModel({ chunkDelayMs: SCRIPTED_CHUNK_DELAY_MS });
+
+const devOptions = new AsyncLocalStorage<DevOptions>();
+
+const clock: Clock = {
+  now: () => new Date(Date.now() + (devOptions.getStore()?.clockOffsetMs ?? 0)),
+};
+
+const model: Model = {
+  complete(context, options) {
+    const fault = devOptions.getStore()?.modelFault ?? 'none';
+    return (fault === 'none' ? workingModel : createFakeModel([fault])).complete(context, options);
+  },
+};
+
+/** Applies each request's `devOptions` to that request only. */
+function withDevOptions(cloudFunction: CloudFunction): CloudFunction {
+  return new Proxy(cloudFunction, {
+    apply: (target, _thisArgument, [request, response]: Parameters<CloudFunction>) =>
+      devOptions.run(parseDevOptions(request.body), () => target(request, response)),
+  });
+}
+
+const functions = createFunctions({
+  model,
+  purchaseVerifiers: createFakePurchaseVerifiers(clock),
+  clock,
+});
+
+export const startPractice = withDevOptions(functions.startPractice);
+export const sendTurn = withDevOptions(functions.sendTurn);
+export const endPractice = withDevOptions(functions.endPractice);
+export const checkEntitlement = withDevOptions(functions.checkEntitlement);
+export const reportReply = withDevOptions(functions.reportReply);
+export const deleteUserData = withDevOptions(functions.deleteUserData);
+
+/** `modelName` is null for the scripted model. */
+export const getDevStatus = onCall({ region: FUNCTIONS_REGION }, () => ({
+  modelName: modelSettings?.modelName ?? null,
+}));
