@@ -19,14 +19,7 @@ const mockNativeModule = {
 };
 
 // Only the native module is replaced: expo-iap's own JavaScript runs.
-jest.mock('expo-modules-core', () => {
-  const actual = jest.requireActual('expo-modules-core');
-  return {
-    ...actual,
-    requireNativeModule: (name: string) =>
-      name === 'ExpoIap' ? mockNativeModule : actual.requireNativeModule(name),
-  };
-});
+globalThis.expo.modules.ExpoIap = mockNativeModule;
 
 function buildOffer(offerTokenAndroid: string, price: number, phaseCount: number) {
   const pricingPhasesAndroid = { pricingPhaseList: Array.from({ length: phaseCount }) };
