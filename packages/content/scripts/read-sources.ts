@@ -39,9 +39,9 @@ function readSourceFile<Data>(
   try {
     // TextDecoder drops a BOM, and `fatal` rejects any encoding other than UTF-8.
     const decoder = new TextDecoder('utf-8', { fatal: true });
-    json = JSON.parse(decoder.decode(readFileSync(join(sourceDirectory, file))));
+    json = JSON.parse(decoder.decode(readFileSync(join(sourceDirectory, file))).normalize('NFC'));
   } catch (error) {
-    const message = `Cannot read the file as UTF-8 JSON (${String(error)})`;
+    const message = `Cannot read the file as UTF-8 JSON (${String(error).replace(/\s+/g, ' ')})`;
     return { file, data: null, issues: [{ file, path: [], message }] };
   }
   const result = schema.safeParse(json);

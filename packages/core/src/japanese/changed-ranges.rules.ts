@@ -17,9 +17,12 @@ interface Edit {
   better: Token[];
 }
 
+/** A counter is a token of its own, apart from a word that follows it: 3,000円充電. */
+const COUNTER = `(?<=[0-9])(?:万円|時間|日間|[${KANJI}])`;
+
 /** Punctuation is not a token, so a change of punctuation alone is not highlighted. */
 const TOKEN_PATTERN = new RegExp(
-  `[${KANJI}]+|[${KATAKANA}]+|[${ALPHANUMERIC}]+|ません|ました|ます|です|ください|[${HIRAGANA}]`,
+  `${COUNTER}|[${KANJI}]+|[${KATAKANA}]+|[${ALPHANUMERIC}]+|ません|ました|ます|です|ください|[${HIRAGANA}]`,
   'gu',
 );
 const HIRAGANA_ONLY_PATTERN = new RegExp(`^[${HIRAGANA}]+$`);
@@ -41,6 +44,7 @@ function joinTokens(tokens: readonly Token[]): string {
 }
 
 function isCoincidence(commonText: string): boolean {
+  if (POLITE_ENDING_PATTERN.test(commonText)) return true;
   return commonText.length <= MAX_COINCIDENCE_LENGTH && HIRAGANA_ONLY_PATTERN.test(commonText);
 }
 

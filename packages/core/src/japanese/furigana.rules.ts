@@ -11,21 +11,26 @@ export interface FuriganaWord {
   segments: FuriganaSegment[];
 }
 
-/** A longer word would overflow a chat bubble on a screen 320 points wide, so it is split. */
-const MAX_WORD_LENGTH = 12;
+/**
+ * A chat bubble on a screen 320 points wide holds about 13 characters. A word is split at
+ * `SPLIT_LENGTH` characters, unless it ends within `MAX_TAIL_LENGTH` more.
+ */
+const SPLIT_LENGTH = 10;
+const MAX_TAIL_LENGTH = 3;
 
 const OPENING_BRACKETS = '「『（(“';
+const CLOSING_BRACKETS = '」』）)”';
 const STEM = KANJI + KATAKANA + ALPHANUMERIC;
 const BREAKABLE_PATTERN = new RegExp(`^(?![${DEPENDENT_KANA}])[${SPOKEN}${OPENING_BRACKETS}]`, 'u');
 
 /** Particles, the copula and name suffixes, which stay with the preceding word. */
 const BOUND_WORD_PATTERN =
-  /^(?:[はがをにへとでものかやねよなんだ]|[にでとへ][はも]|から|まで|より|だけ|しか|など|ので|のに|けど|って|ずつ|[くぐ]らい|ほど|ごろ|よね|かな|なら|さん|さま|で(?:す|した|しょう).*)$/;
+  /^(?:[はがをにへとでものかやねよなんだ]|[にでとへ][はも]|から|まで|より|だけ|しか|など|ので|のに|けど|って|ずつ|[くぐ]らい|ほど|ごろ|よね|かな|かも|のみ|なら|さん|さま|で(?:す|した|しょう).*)$/;
 
 /** Zero-width matches at the likely word starts of text that has no spaced reading. */
 const WORD_START_PATTERN = new RegExp(
   [
-    `(?<=[^${SPOKEN}])(?<![${ALPHANUMERIC}][-,.:'])`,
+    `(?<=[^${SPOKEN}${CLOSING_BRACKETS}])(?<![${ALPHANUMERIC}][-,.:'])`,
     `(?=[${OPENING_BRACKETS}])`,
     '(?<=を)',
     '(?<=[てで])(?=ください|いただ|ござい)',
@@ -58,7 +63,14 @@ function appendSegment(word: FuriganaWord, { text, reading }: FuriganaSegment): 
   else word.segments.push({ text, reading });
 }
 
+function getTailLength(offset: number, wordStarts: Set<number>, textLength: number): number {
+  let end = offset + 1;
+  while (end < textLength && !wordStarts.has(end) && end - offset <= MAX_TAIL_LENGTH) end++;
+  return end - offset;
+}
+
 function groupWords(tokens: readonly FuriganaSegment[], wordStarts: Set<number>): FuriganaWord[] {
+  const textLength = tokens.reduce((sum, token) => sum + token.text.length, 0);
   const words: FuriganaWord[] = [];
   let word: FuriganaWord | null = null;
   let wordStart = 0;
@@ -66,7 +78,9 @@ function groupWords(tokens: readonly FuriganaSegment[], wordStarts: Set<number>)
   let isAfterOpeningBracket = false;
   for (const token of tokens) {
     const isBreakable = !isAfterOpeningBracket && BREAKABLE_PATTERN.test(token.text);
-    const isOverflowing = offset + token.text.length - wordStart > MAX_WORD_LENGTH;
+    const isOverflowing =
+      offset - wordStart >= SPLIT_LENGTH &&
+      getTailLength(offset, wordStarts, textLength) > MAX_TAIL_LENGTH;
     if (word === null || (isBreakable && (wordStarts.has(offset) || isOverflowing))) {
       word = { segments: [] };
       words.push(word);

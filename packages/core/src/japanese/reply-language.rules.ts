@@ -10,7 +10,7 @@ const JAPANESE_PATTERN = new RegExp(`[${HIRAGANA}ァ-ヴ円様駅]|^了解[。�
 
 /** Frequent Chinese words that occur neither in Japanese nor in personal names. */
 const CHINESE_WORD_PATTERN =
-  /[请您你妳们們这這吗嗎呢吧么麼哪个说說]|谢谢|謝謝|好的|没有|沒有|可以|稍等|欢迎|歡迎|日元|抱歉|对不起|不好意思|明白了|知道了|再见/;
+  /[请您你妳们們这這吗嗎呢吧么麼哪个说說听懂]|(?<!怪)我(?![々慢が孫])|谢谢|謝謝|好的|没有|沒有|可以|稍等|欢迎|歡迎|日元|抱歉|对不起|不好意思|明白了|知道了|再见/;
 
 /** Unicode's ranges for the simplified radicals 纟, 见, 讠, 贝, 车, 钅, 门, 页, 饣 and 马. */
 const SIMPLIFIED_PATTERN = /[纟-缵见-觑讠-谶贝-赣车-辚钅-镶门-阛页-颧饣-馕马-骧]/;
