@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { ProductionRoot } from './src/bootstrap/ProductionRoot';
+
+registerRootComponent(ProductionRoot);
