@@ -27,6 +27,7 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: [BROWSER_TESTS],
+          globalSetup: 'e2e/global-setup.ts',
           fileParallelism: false,
           hookTimeout: 180_000,
           testTimeout: 180_000,

@@ -1,0 +1,26 @@
+import { FUNCTIONS_REGION } from '@tabimikan/core';
+import Constants from 'expo-constants';
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { z } from 'zod';
+import firebaseConfig from '../../../firebase.dev.json';
+import { identityStorage } from './identity-storage';
+
+const { emulators } = firebaseConfig;
+
+/** The emulators run on the machine that runs Metro. The browser preview has no `hostUri`. */
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? emulators.functions.host;
+const firebaseApp = initializeApp({ projectId: 'demo-tabimikan', apiKey: 'demo-api-key' });
+
+export const auth = initializeAuth(firebaseApp, { persistence: identityStorage.authPersistence });
+connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, { disableWarnings: true });
+
+export const functions = getFunctions(firebaseApp, FUNCTIONS_REGION);
+connectFunctionsEmulator(functions, host, emulators.functions.port);
+
+/** Resolves with null when the dev server runs the scripted model. */
+export async function fetchModelName(): Promise<string | null> {
+  const { data } = await httpsCallable(functions, 'getDevStatus')();
+  return z.object({ modelName: z.string().nullable() }).parse(data).modelName;
+}

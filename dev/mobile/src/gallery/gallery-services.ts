@@ -1,0 +1,24 @@
+import type { Services } from '@tabimikan/mobile/src/platform/services';
+import { createRuntime } from '@tabimikan/mobile/src/state/runtime';
+import { createDevServices, emulatorTransport } from '../dev-services';
+import { createDevSettingsStore } from '../dev-settings.store';
+import { createMemoryStorage } from '../stand-ins/memory-storage';
+import type { GalleryState } from './gallery-state';
+
+export function createGalleryServices(state: GalleryState): Services {
+  const devSettings = createDevSettingsStore(createMemoryStorage());
+  devSettings.changeSettings(state.devSettings ?? {});
+  const devServices = createDevServices({
+    devSettings,
+    storage: createMemoryStorage(),
+    storeAccountStorage: createMemoryStorage(),
+    transport: (request) => (state.callables?.[request.name] ?? emulatorTransport)(request),
+  });
+  const services: Services = {
+    ...devServices,
+    // The launch check would replace a seeded entitlement with the emulator's.
+    billing: { ...devServices.billing, currentEntitlement: async () => null },
+  };
+  state.seedData?.(createRuntime(services));
+  return { ...services, ...state.overrideServices?.(services) };
+}

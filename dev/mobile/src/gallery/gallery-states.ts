@@ -1,0 +1,26 @@
+import type { GalleryState } from './gallery-state';
+import { BROWSE_STATES } from './states/browse.states';
+import { HOME_STATES } from './states/home.states';
+import { PAYWALL_STATES } from './states/paywall.states';
+import { PHRASEBOOK_STATES } from './states/phrasebook.states';
+import { PRACTICE_STATES } from './states/practice.states';
+import { PROFILE_STATES } from './states/profile.states';
+import { RESULT_STATES } from './states/result.states';
+import { REVIEW_STATES } from './states/review.states';
+
+const CRASH_STATE: GalleryState = {
+  id: 'app-crash',
+  route: { name: 'Level', params: { levelId: 'unknown-level' } },
+};
+
+export const GALLERY_STATES: GalleryState[] = [
+  ...HOME_STATES,
+  ...BROWSE_STATES,
+  ...PRACTICE_STATES,
+  ...RESULT_STATES,
+  ...PAYWALL_STATES,
+  ...PROFILE_STATES,
+  ...REVIEW_STATES,
+  ...PHRASEBOOK_STATES,
+  CRASH_STATE,
+];

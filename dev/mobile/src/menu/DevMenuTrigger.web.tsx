@@ -1,0 +1,24 @@
+import type { CSSProperties, ReactElement } from 'react';
+
+const BUTTON_STYLE: CSSProperties = {
+  background: '#241C16',
+  border: 0,
+  borderRadius: 10,
+  color: '#FFFFFF',
+  cursor: 'pointer',
+  font: '600 11px/20px sans-serif',
+  left: 'calc(50% - 44px)',
+  padding: 0,
+  position: 'fixed',
+  top: 'min(14px, 1.2vh)',
+  width: 88,
+};
+
+/** In the browser, the button sits in the status-bar inset, where the app draws no control. */
+export function DevMenuTrigger({ setIsOpen }: { setIsOpen(isOpen: boolean): void }): ReactElement {
+  return (
+    <button type="button" onClick={() => setIsOpen(true)} style={BUTTON_STYLE}>
+      Dev menu
+    </button>
+  );
+}

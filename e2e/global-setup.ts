@@ -1,0 +1,3 @@
+import { startMetro } from '../scripts/metro';
+
+export default startMetro;

@@ -1,0 +1,10 @@
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+// With no native module, MMKV keeps its data in memory.
+jest.mock('react-native-nitro-modules', () => ({ NitroModules: {} }));
