@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useCountUp } from '../motion/useCountUp';
@@ -25,9 +25,16 @@ interface ScoreRingProps {
 export function ScoreRing({ score, label }: ScoreRingProps): ReactElement {
   const colors = useColors();
   const displayedScore = useCountUp(score);
+  const [height, setHeight] = useState(MIN_SIZE);
 
   return (
-    <View accessible role="group" aria-label={`${label} ${score}`} style={styles.container}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${score}`}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.container, { minWidth: height }]}
+    >
       <View aria-hidden style={styles.ring}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
           <Circle {...RING} fill={colors.surface} stroke={colors.brandTint} />
@@ -57,10 +64,10 @@ export function ScoreRing({ score, label }: ScoreRingProps): ReactElement {
 const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
+    alignSelf: 'center',
     justifyContent: 'center',
     minHeight: MIN_SIZE,
-    minWidth: MIN_SIZE,
-    padding: STROKE_WIDTH * 1.5,
+    paddingVertical: STROKE_WIDTH * 2,
   },
   ring: { inset: 0, position: 'absolute' },
 });

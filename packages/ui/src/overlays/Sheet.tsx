@@ -33,11 +33,18 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const isOpenRef = useRef(isOpen);
 
   useEffect(() => {
+    isOpenRef.current = isOpen;
     if (isOpen) sheetRef.current?.expand();
     else sheetRef.current?.close();
   }, [isOpen]);
+
+  // BottomSheet also reports the end of a close that `isOpen` started, which is not a dismissal.
+  function handleSheetClosed(): void {
+    if (isOpenRef.current) onClose();
+  }
 
   return (
     <ModalLayer isOpen={isOpen} onClose={onClose} label={contentProps.title}>
@@ -59,7 +66,7 @@ export function Sheet({
           handleComponent={SheetHandle}
           enablePanDownToClose
           maxDynamicContentSize={windowHeight - insets.top - MIN_TOUCH_SIZE}
-          onClose={onClose}
+          onClose={handleSheetClosed}
         >
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>

@@ -93,7 +93,7 @@ export const JapaneseText = memo(function JapaneseText({
 
 const useStyles = createStyles(() => ({
   root: { flexShrink: 1, gap: SPACING.xxs },
-  line: { alignItems: 'flex-end', flexDirection: 'row', flexWrap: 'wrap' },
+  line: { alignItems: 'flex-end', flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xxs },
   centered: { justifyContent: 'center' },
   spaced: { rowGap: SPACING.xs },
   // A word wraps internally only when it is wider than the whole line.
