@@ -23,6 +23,7 @@ export { type Stat, StatRow } from './components/StatRow';
 export { SwitchRow } from './components/SwitchRow';
 export { FadeInView } from './motion/FadeInView';
 export { Dialog } from './overlays/Dialog';
+export { ModalLayer } from './overlays/ModalLayer';
 export { Sheet } from './overlays/Sheet';
 export { Toast } from './overlays/Toast';
 export { useToast } from './overlays/ToastProvider';
