@@ -1,0 +1,28 @@
+import type { MascotStage } from '@tabimikan/core';
+
+export const GROWTH_STRINGS = {
+  stageNames: {
+    0: '种子',
+    1: '嫩芽',
+    2: '小树',
+    3: '青果',
+    4: '草帽橘',
+  } satisfies Record<MascotStage, string>,
+  titles: {
+    0: '小橘种下啦！',
+    1: '小橘发芽啦！',
+    2: '小橘长出枝叶啦！',
+    3: '小橘结果啦！',
+    4: '小橘戴上草帽啦！',
+  } satisfies Record<MascotStage, string>,
+  messages: {
+    0: '它在土里等你开口。',
+    1: '它探出头来听你说日语了。',
+    2: '你练过的话都长成了叶子。',
+    3: '再晒晒太阳就熟了。',
+    4: '它准备好和你一起出发了。',
+  } satisfies Record<MascotStage, string>,
+  formatMessage: (points: number, message: string): string => `成长值达到 ${points}，${message}`,
+  formatTrackLabel: (stageNumber: number, stageCount: number): string =>
+    `成长阶段：第 ${stageNumber} 阶段，共 ${stageCount} 个阶段`,
+};
