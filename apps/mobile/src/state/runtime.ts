@@ -39,6 +39,7 @@ export function createRuntime(services: Services): Runtime {
     resetProgress() {
       stores.currentSession.clear();
       stores.history.reset();
+      stores.corrections.reset();
       stores.allowance.reset();
       stores.progress.reset();
     },

@@ -3,6 +3,7 @@ import { createAllowanceStore, type AllowanceStore } from './allowance/allowance
 import { createBookmarksStore, type BookmarksStore } from './bookmarks/bookmarks.store';
 import { createCatalog, type Catalog } from './content/catalog';
 import { loadContent } from './content/content.repository';
+import { createCorrectionsStore, type CorrectionsStore } from './corrections/corrections.store';
 import { createEntitlementStore, type EntitlementStore } from './entitlement/entitlement.store';
 import { createProgressStore, type ProgressStore } from './progress/progress.store';
 import {
@@ -16,6 +17,7 @@ export interface Stores {
   allowance: AllowanceStore;
   bookmarks: BookmarksStore;
   catalog: Catalog;
+  corrections: CorrectionsStore;
   currentSession: CurrentSessionStore;
   entitlement: EntitlementStore;
   history: HistoryStore;
@@ -28,6 +30,7 @@ export function createStores(storage: KeyValueStorage): Stores {
     allowance: createAllowanceStore(storage),
     bookmarks: createBookmarksStore(storage),
     catalog: createCatalog(loadContent(storage)),
+    corrections: createCorrectionsStore(storage),
     currentSession: createCurrentSessionStore(storage),
     entitlement: createEntitlementStore(storage),
     history: createHistoryStore(storage),

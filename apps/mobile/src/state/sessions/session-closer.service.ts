@@ -14,7 +14,7 @@ export interface SessionCloser {
 }
 
 export function createSessionCloser({ clock }: Services, stores: Stores): SessionCloser {
-  const { allowance, catalog, currentSession, history, progress } = stores;
+  const { allowance, catalog, corrections, currentSession, history, progress } = stores;
 
   /** Every step is idempotent, so `recoverSession` can repeat them all. */
   function applyEffects(session: ClosedSession): number {
@@ -25,6 +25,7 @@ export function createSessionCloser({ clock }: Services, stores: Stores): Sessio
     if (session.state === 'aborted' && session.isRefunded && allowanceDate !== null) {
       allowance.uncountSession(allowanceDate, sessionId);
     }
+    corrections.addSession(session, catalog.findSubScene(subSceneId));
     const historyIndex = history.appendSession(session);
     currentSession.clear();
     return historyIndex;
