@@ -11,6 +11,7 @@ import type { Services } from '@tabimikan/mobile/src/platform/services';
 import { createRuntime } from '@tabimikan/mobile/src/state/runtime';
 import { createTestClock } from './test-clock';
 import { createTestServer } from './test-server';
+import { createTestSpeech } from './test-speech';
 
 export type Connection =
   | 'online'
@@ -30,6 +31,7 @@ export function waitForever() {
 export function createTestDevice() {
   const clock = createTestClock();
   const server = createTestServer(clock);
+  const { speech, synthesizer, recognizer } = createTestSpeech();
   const conditions = {
     connection: 'online' as Connection,
     storeMode: 'normal' as DevSettings['storeMode'],
@@ -69,7 +71,9 @@ export function createTestDevice() {
     identity,
     network,
     operator: { name: '测试运营方', supportEmail: 'help@example.com', aiProviderName: '测试模型' },
+    recognizer,
     storage: createMemoryStorage(),
+    synthesizer,
   };
 
   return {
@@ -77,6 +81,7 @@ export function createTestDevice() {
     conditions,
     server,
     services,
+    speech,
     /** Loads the stored state as a launch does. Use it to seed data or to read it back. */
     launchRuntime: () => createRuntime(services),
   };

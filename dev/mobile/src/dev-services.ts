@@ -14,6 +14,7 @@ import { randomUUID } from 'expo-crypto';
 import type { DevSettingsStore } from './dev-settings.store';
 import { auth, functions } from './emulator-client';
 import { identityStorage } from './identity-storage';
+import { createSpeechServices } from './speech-services';
 import { createFakeStoreClient } from './stand-ins/fake-billing';
 
 interface DevServicesOptions {
@@ -64,6 +65,7 @@ export function createDevServices(options: DevServicesOptions): Services {
   });
 
   return {
+    ...createSpeechServices(devSettings),
     backend,
     billing: createVerifiedBilling(storeClient, backend),
     clock,

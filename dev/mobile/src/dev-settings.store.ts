@@ -10,6 +10,8 @@ export const devSettingsSchema = z.object({
   connection: z.enum(['online', 'offline', 'server-unreachable']).default('online'),
   modelFault: z.enum(['none', 'timeout', 'malformed', 'refusal']).default('none'),
   storeMode: z.enum(['normal', 'unreachable', 'cancel', 'pending']).default('normal'),
+  voice: z.enum(['available', 'missing']).default('available'),
+  microphone: z.enum(['works', 'denied', 'unavailable', 'silence', 'interrupted']).default('works'),
   clockOffsetMs: z.number().default(0),
 });
 

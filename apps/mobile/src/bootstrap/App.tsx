@@ -7,6 +7,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SpeechProvider } from '../components/speech/SpeechProvider';
 import type { Services } from '../platform/services';
 import { BOOTSTRAP_STRINGS } from './bootstrap.strings';
 import { CrashScreen } from './CrashScreen';
@@ -42,7 +43,9 @@ export function App({ services, initialNavigationState }: AppProps): ReactElemen
         >
           <StateProvider services={services}>
             <UiProvider labels={BOOTSTRAP_STRINGS.uiLabels}>
-              <RootNavigator initialState={navigationState} />
+              <SpeechProvider>
+                <RootNavigator initialState={navigationState} />
+              </SpeechProvider>
             </UiProvider>
           </StateProvider>
         </ErrorBoundary>

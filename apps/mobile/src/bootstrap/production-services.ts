@@ -12,6 +12,8 @@ import { createVerifiedBilling } from '../platform/billing/verified-billing';
 import { createIdentity } from '../platform/identity/identity';
 import { deviceNetwork } from '../platform/network';
 import type { Services } from '../platform/services';
+import { deviceRecognizer } from '../platform/speech/device-recognizer';
+import { deviceSynthesizer } from '../platform/speech/device-synthesizer';
 import { secureStorage } from '../platform/storage/secure-storage';
 import { systemClock } from '../platform/system-clock';
 import { releaseSettingsSchema } from './release-settings.schema';
@@ -42,6 +44,8 @@ export function createProductionServices(): Services {
       supportEmail: settings.APP_SUPPORT_EMAIL,
       aiProviderName: settings.APP_AI_PROVIDER_NAME,
     },
+    recognizer: deviceRecognizer,
     storage: createMMKV(),
+    synthesizer: deviceSynthesizer,
   };
 }

@@ -3,6 +3,8 @@ import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
 import type { Identity } from './identity/identity';
 import type { Network } from './network';
+import type { Recognizer } from './speech/recognizer';
+import type { Synthesizer } from './speech/synthesizer';
 import type { KeyValueStorage } from './storage/key-value-storage';
 
 /** Who runs the service, as the consent sheet and the legal pages name them. */
@@ -21,5 +23,7 @@ export interface Services {
   identity: Identity;
   network: Network;
   operator: Operator;
+  recognizer: Recognizer;
   storage: KeyValueStorage;
+  synthesizer: Synthesizer;
 }

@@ -12,6 +12,7 @@ import { OptionGroup, type Option } from './OptionGroup';
 
 const DAY_MS = 86_400_000;
 const POINT_PRESETS = [0, 25, 85, 175, 295, 300];
+const SPEECH_DETAIL = 'Browser only. A phone uses its own engine.';
 
 export interface DevMenuOptionsProps {
   devSettings: DevSettingsStore;
@@ -76,6 +77,8 @@ export function DevMenuOptions({
       />
       <OptionGroup title="Connection" options={listOptions('connection')} />
       <OptionGroup title="Store" options={listOptions('storeMode')} />
+      <OptionGroup title="Voice" detail={SPEECH_DETAIL} options={listOptions('voice')} />
+      <OptionGroup title="Microphone" detail={SPEECH_DETAIL} options={listOptions('microphone')} />
       <OptionGroup
         title="Clock"
         detail={`App and server: ${clock.now().toLocaleString()}`}

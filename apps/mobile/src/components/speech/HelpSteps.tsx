@@ -1,0 +1,24 @@
+import { AppText, Badge, SPACING } from '@tabimikan/ui';
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { HelpText } from './speech.strings';
+
+export function HelpSteps({ steps }: Pick<HelpText, 'steps'>): ReactElement {
+  const platformSteps = Platform.OS === 'android' ? steps.android : steps.ios;
+  return (
+    <View style={styles.list}>
+      {platformSteps.map((step, index) => (
+        <View key={step} accessible style={styles.step}>
+          <Badge label={`${index + 1}`} tone="brand" />
+          <AppText style={styles.text}>{step}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  step: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.md },
+  text: { flex: 1 },
+});
