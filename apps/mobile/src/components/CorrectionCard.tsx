@@ -1,0 +1,72 @@
+import { findChangedRanges, type Correction } from '@tabimikan/core';
+import { AppText, Badge, Card, JapaneseText, SPACING, type ColorRole } from '@tabimikan/ui';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CORRECTION_STRINGS } from './correction.strings';
+import { SpeakButton } from './speech/SpeakButton';
+
+interface CorrectionCardProps {
+  /** A sub-scene's common mistake fits too: it has no `transliteratedOriginal`. */
+  correction: Omit<Correction, 'transliteratedOriginal'> & Partial<Correction>;
+  showRomaji: boolean;
+  /** Replaces 你说的, for a line that the learner did not say. */
+  originalLabel?: string;
+  color?: ColorRole;
+  /** Shown under the note. */
+  children?: ReactNode;
+}
+
+/** The original and the better line with their differences highlighted, and the Chinese note. */
+export function CorrectionCard({
+  correction,
+  showRomaji,
+  originalLabel = CORRECTION_STRINGS.originalLabel,
+  color,
+  children,
+}: CorrectionCardProps): ReactElement {
+  const { better, betterKana, noteZh } = correction;
+  const original = correction.transliteratedOriginal ?? correction.original;
+  const changedRanges = findChangedRanges(original, better);
+
+  return (
+    <Card color={color} style={styles.card}>
+      <View style={styles.row}>
+        <Badge label={originalLabel} />
+        <JapaneseText
+          ja={original}
+          kana={null}
+          size="medium"
+          color="textSecondary"
+          highlights={changedRanges.original}
+          highlightTone="danger"
+          style={styles.line}
+        />
+      </View>
+      <View style={styles.row}>
+        <Badge label={CORRECTION_STRINGS.betterLabel} tone="success" />
+        <JapaneseText
+          ja={better}
+          kana={betterKana}
+          size="medium"
+          showRomaji={showRomaji}
+          highlights={changedRanges.better}
+          style={styles.line}
+        />
+        <View style={styles.speakButton}>
+          <SpeakButton line={{ ja: better, kana: betterKana }} variant="tint" />
+        </View>
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {noteZh}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs },
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  line: { flex: 1 },
+  speakButton: { marginHorizontal: -SPACING.xs },
+});

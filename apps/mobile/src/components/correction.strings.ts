@@ -1,0 +1,4 @@
+export const CORRECTION_STRINGS = {
+  originalLabel: '你说的',
+  betterLabel: '应该说',
+} as const;
