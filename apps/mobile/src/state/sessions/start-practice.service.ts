@@ -1,4 +1,4 @@
-import { isEntitled, MAX_REFUNDED_SESSION_COUNT, type SubScene } from '@tabimikan/core';
+import { MAX_REFUNDED_SESSION_COUNT, type SubScene } from '@tabimikan/core';
 import type { FailureReason } from '../../platform/backend/backend.client';
 import type { Services } from '../../platform/services';
 import { getDailyAllowance, getFreeSessionCount, getLocalDate } from '../allowance/allowance.rules';
@@ -21,12 +21,28 @@ interface StartPracticeDependencies {
   refreshEntitlement(): Promise<void>;
 }
 
+/** Returns the outcome of a start that the device refuses itself, or null if the server decides. */
+export async function checkStartPreconditions(
+  { clock, network }: Pick<Services, 'clock' | 'network'>,
+  { allowance, entitlement }: Pick<Stores, 'allowance' | 'entitlement'>,
+): Promise<StartOutcome | null> {
+  if (!(await network.isOnline())) return { kind: 'failed', reason: 'offline' };
+  // Past the 7 days of trust the server decides, so that a renewed subscriber is not locked out.
+  if (entitlement.getState().entitlement?.active === true) return null;
+  const freeSessionCount = getFreeSessionCount(allowance.getState(), getLocalDate(clock.now()));
+  return freeSessionCount === 0 ? { kind: 'locked' } : null;
+}
+
 export function createStartPractice(
   { backend, clock, createUuid, network }: Services,
   { allowance, currentSession, entitlement, progress }: Stores,
   { leavePractice, refreshEntitlement }: StartPracticeDependencies,
 ): StartPractice {
   let pendingStart: { subSceneId: string; outcome: Promise<StartOutcome> } | null = null;
+
+  function hasActiveEntitlement(): boolean {
+    return entitlement.getState().entitlement?.active === true;
+  }
 
   async function requestSession(subScene: SubScene): Promise<StartOutcome> {
     const sessionId = createUuid();
@@ -76,18 +92,17 @@ export function createStartPractice(
   }
 
   async function startPractice(subScene: SubScene): Promise<StartOutcome> {
-    if (!(await network.isOnline())) return { kind: 'failed', reason: 'offline' };
-    // Past the 7 days of trust the server decides, so that a renewed subscriber is not locked out.
-    const wasSubscriber = entitlement.getState().entitlement?.active === true;
-    const freeSessionCount = getFreeSessionCount(allowance.getState(), getLocalDate(clock.now()));
-    if (freeSessionCount === 0 && !wasSubscriber) return { kind: 'locked' };
+    const refusal = await checkStartPreconditions({ clock, network }, { allowance, entitlement });
+    if (refusal !== null) return refusal;
 
+    const wasSubscriber = entitlement.getState().entitlement?.active === true;
     const outcome = await requestSession(subScene);
-    if (outcome.kind !== 'locked' || !wasSubscriber) return outcome;
+    const isTreatedAsFree = outcome.kind === 'locked' || !hasActiveEntitlement();
+    if (!wasSubscriber || !isTreatedAsFree) return outcome;
     // The server may not know this uid's purchase yet: send it the device's receipts.
     await refreshEntitlement();
-    const isStillSubscriber = isEntitled(entitlement.getState().entitlement, clock.now());
-    return isStillSubscriber ? requestSession(subScene) : outcome;
+    const shouldRetry = outcome.kind === 'locked' && hasActiveEntitlement();
+    return shouldRetry ? requestSession(subScene) : outcome;
   }
 
   // Starts run one at a time: a concurrent one would report the other as unconfirmed.
