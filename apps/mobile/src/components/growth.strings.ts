@@ -1,13 +1,6 @@
 import type { MascotStage } from '@tabimikan/core';
 
 export const GROWTH_STRINGS = {
-  stageNames: {
-    0: '种子',
-    1: '嫩芽',
-    2: '小树',
-    3: '青果',
-    4: '草帽橘',
-  } satisfies Record<MascotStage, string>,
   titles: {
     0: '小橘种下啦！',
     1: '小橘发芽啦！',

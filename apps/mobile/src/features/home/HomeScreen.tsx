@@ -1,0 +1,58 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Screen, SPACING } from '@tabimikan/ui';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GrowthCelebration } from '../../components/GrowthCelebration';
+import type { TabScreenProps } from '../../platform/routes';
+import { useGrowthCelebration } from '../../state/progress/useGrowthCelebration';
+import { AccessCard } from './components/AccessCard';
+import { ContinueCard } from './components/ContinueCard';
+import { HomeHeader } from './components/HomeHeader';
+import { MascotScene } from './components/MascotScene';
+import { Shortcuts } from './components/Shortcuts';
+import { HOME_STRINGS } from './home.strings';
+import { useHome } from './useHome';
+
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
+  const home = useHome();
+  const growth = useGrowthCelebration();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useBottomTabBarHeight();
+
+  return (
+    <Screen style={{ paddingTop: insets.top }}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + SPACING.xs }]}
+      >
+        <HomeHeader
+          dayPeriod={home.dayPeriod}
+          onSearch={() => navigation.navigate('Phrasebook', { shouldFocusSearch: true })}
+        />
+        <MascotScene points={home.points} isPaused={!isFocused || growth.stage !== null} />
+        <ContinueCard
+          suggestions={home.suggestions}
+          onOpen={(subSceneId) => navigation.navigate('SubScene', { subSceneId })}
+        />
+        <AccessCard
+          access={home.access}
+          onUnlock={() => navigation.navigate('Paywall', { subSceneId: null })}
+        />
+        <Shortcuts
+          correctionCounts={home.correctionCounts}
+          bookmarkCount={home.bookmarkCount}
+          onOpenCorrections={() => navigation.navigate('Corrections')}
+          onOpenPhrasebook={() => navigation.navigate('Phrasebook', { shouldFocusSearch: false })}
+          onOpenEmergency={() => navigation.navigate('Emergency')}
+        />
+      </ScrollView>
+      <GrowthCelebration {...growth} actionLabel={HOME_STRINGS.growthAction} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,38 @@
+import type { InputLanguage } from '@tabimikan/core';
+import { expect, test } from 'vitest';
+import type { EndedSession } from '../../state/sessions/session.schema';
+import { getBeatenScore, getLanguageFeedback, roundQuality } from './result.rules';
+
+test.each([
+  [79, 80, null],
+  [80, 80, null],
+  [81, 80, 80],
+  [1, 0, 0],
+  [81, null, null],
+  [null, 80, null],
+])('score %s after a best of %s beats %s', (score, previousBestScore, expectedScore) => {
+  const session = { result: { score }, previousBestScore } as EndedSession;
+
+  expect(getBeatenScore(session)).toBe(expectedScore);
+});
+
+test.each<[InputLanguage, number, string | null]>([
+  ['japanese', 5.9, null],
+  ['japanese', 6, 'praise'],
+  ['romaji', 6.1, 'praise'],
+  ['chinese', 0, 'no-japanese'],
+  ['other', 0, 'no-japanese'],
+])('uncorrected %s input of quality %d gets %s', (inputLanguage, quality, expectedFeedback) => {
+  const result = { score: 50, quality, tasksMet: ['bag'], corrections: [] };
+  const session = { turns: [{ inputLanguage }], result: result as EndedSession['result'] };
+
+  expect(getLanguageFeedback(session as EndedSession)).toBe(expectedFeedback);
+});
+
+test.each([
+  [7, 7],
+  [20 / 3, 6.7],
+  [9.96, 10],
+])('quality %d is shown as %d', (quality, expectedQuality) => {
+  expect(roundQuality(quality)).toBe(expectedQuality);
+});
