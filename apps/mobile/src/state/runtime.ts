@@ -1,4 +1,5 @@
 import type { Services } from '../platform/services';
+import { createProgressReset } from './progress-reset.service';
 import {
   createConversationService,
   type ConversationService,
@@ -19,8 +20,10 @@ export interface Runtime extends Stores {
 /** Reads storage only: nothing here waits for the network. */
 export function createRuntime(services: Services): Runtime {
   const stores = createStores(services.storage);
+  const progressReset = createProgressReset(services.storage, stores);
   const closer = createSessionCloser(services, stores);
   const conversation = createConversationService(services, stores, closer);
+  progressReset.recoverReset();
   closer.recoverSession();
 
   async function refreshEntitlement(): Promise<void> {
@@ -36,12 +39,6 @@ export function createRuntime(services: Services): Runtime {
       leavePractice: conversation.leavePractice,
       refreshEntitlement,
     }),
-    resetProgress() {
-      stores.currentSession.clear();
-      stores.history.reset();
-      stores.corrections.reset();
-      stores.allowance.reset();
-      stores.progress.reset();
-    },
+    resetProgress: progressReset.resetProgress,
   };
 }

@@ -3,10 +3,6 @@ import { Modal } from 'react-native';
 import { UiWrapper } from '../../test/UiWrapper';
 import { Sheet } from './Sheet';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
 jest.useFakeTimers();
 
 function renderOpenSheet() {

@@ -7,11 +7,13 @@ import {
 } from 'firebase/functions';
 import { CALL_TIMEOUT_MS, type CallableTransport } from './backend.client';
 
+/** Always rejects. The SDK leaves the result pending when a stream closes without one. */
 async function forwardChunks(
   { stream }: HttpsCallableStreamResult,
   onChunk: (chunk: unknown) => void,
-): Promise<void> {
+): Promise<never> {
   for await (const chunk of stream) onChunk(chunk);
+  throw new Error('The stream closed without a result');
 }
 
 function toCallableError(error: unknown): unknown {
@@ -26,9 +28,7 @@ export function createFirebaseTransport(functions: Functions): CallableTransport
     try {
       if (onChunk === null) return (await callable(data)).data;
       const response = await callable.stream(data, { signal });
-      // A failure rejects both promises, so both are awaited.
-      const [output] = await Promise.all([response.data, forwardChunks(response, onChunk)]);
-      return output;
+      return await Promise.race([response.data, forwardChunks(response, onChunk)]);
     } catch (error) {
       throw toCallableError(error);
     }

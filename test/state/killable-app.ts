@@ -1,0 +1,33 @@
+import { createRuntime } from '@tabimikan/mobile/src/state/runtime';
+import type { TestDevice } from '../support/test-device';
+
+/** A launch of the app that can be killed, at once or between any two storage writes. */
+export function launchKillableApp({ services }: TestDevice) {
+  let remainingWriteCount = Infinity;
+
+  function writeIfAlive(write: () => void) {
+    if (remainingWriteCount > 0) write();
+    remainingWriteCount -= 1;
+  }
+
+  const runtime = createRuntime({
+    ...services,
+    backend: {
+      call: async (...parameters) =>
+        remainingWriteCount > 0
+          ? services.backend.call(...parameters)
+          : { kind: 'failure', reason: 'offline' },
+    },
+    storage: {
+      ...services.storage,
+      set: (key, value) => writeIfAlive(() => services.storage.set(key, value)),
+      remove: (key) => writeIfAlive(() => services.storage.remove(key)),
+    },
+  });
+  return {
+    runtime,
+    killAfterWrites(writeCount: number) {
+      remainingWriteCount = writeCount;
+    },
+  };
+}
