@@ -14,9 +14,10 @@ import { createScriptedModel } from './scripted-model';
 /** Slow enough to see the reply stream. */
 const SCRIPTED_CHUNK_DELAY_MS = 12;
 
-const { MODEL_API_KEY, MODEL_BASE_URL, MODEL_NAME } = process.env;
-const modelSettings =
-  MODEL_API_KEY && MODEL_BASE_URL && MODEL_NAME ? parseModelSettings(process.env) : null;
+const hasModelSettings = Boolean(
+  process.env.MODEL_API_KEY && process.env.MODEL_BASE_URL && process.env.MODEL_NAME,
+);
+const modelSettings = hasModelSettings ? parseModelSettings(process.env) : null;
 const workingModel = modelSettings
   ? createOpenAiModel(modelSettings)
   : createScriptedModel({ chunkDelayMs: SCRIPTED_CHUNK_DELAY_MS });

@@ -8,7 +8,7 @@ export interface TurnContext {
   text: string;
 }
 
-export interface CompletionOptions {
+interface CompletionOptions {
   signal: AbortSignal;
   /** Receives the whole output so far, each time that it grows. */
   onOutput(partialOutput: string): void;

@@ -1,6 +1,7 @@
 import { getTasksMet, type SubScene, type Turn } from '@tabimikan/core';
 import type { TurnContext } from './model';
 import { ROLE_PLAY_INSTRUCTIONS } from './role-play-instructions';
+import { getUnmetTaskIds } from './turn.rules';
 
 interface PromptMessage {
   role: 'system' | 'user' | 'assistant';
@@ -40,10 +41,9 @@ function buildLearnerMessage(
   earlierTurns: readonly Turn[],
   text: string,
 ): PromptMessage {
-  const tasksMet = getTasksMet(earlierTurns);
   const content = JSON.stringify({
     turn: earlierTurns.length + 1,
-    unmetTaskIds: subScene.tasks.map(({ id }) => id).filter((id) => !tasksMet.includes(id)),
+    unmetTaskIds: getUnmetTaskIds(subScene, earlierTurns),
     learnerText: text,
   });
   return { role: 'user', content };

@@ -12,6 +12,11 @@ import {
 import type { TurnContext } from './model';
 import type { ModelOutput } from './model-output.schema';
 
+export function getUnmetTaskIds(subScene: SubScene, turns: readonly Turn[]): string[] {
+  const tasksMet = getTasksMet(turns);
+  return subScene.tasks.map(({ id }) => id).filter((id) => !tasksMet.includes(id));
+}
+
 function isBlank(text: string): boolean {
   return text.trim() === '';
 }

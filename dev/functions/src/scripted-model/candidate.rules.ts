@@ -3,8 +3,9 @@ import {
   type CommonMistake,
   type Phrase,
   type SubScene,
+  type Task,
 } from '@tabimikan/core';
-import { isQuestion, splitKanaWords } from './line.rules';
+import { getLastSentence, isQuestion } from './line.rules';
 import { getLeadLine } from './reply.rules';
 import { applyReadings, type Readings, type SpokenLine } from './similarity.rules';
 import { COURTESIES, REPEAT_REQUESTS, YES_NO_ANSWERS } from './stock-lines';
@@ -19,36 +20,40 @@ export type Candidate = SpokenLine &
 
 const OPEN_QUESTION_PATTERN = /何|どちら|どれ|どこ|どの|どう|いかが|いつ|いくら/;
 const YES_NO_REPLY_PATTERN = /^(はい|いいえ|いえ|ええ)|ありません。$/;
-/** Kanji and katakana words, except those of set phrases such as お願い and もう一度. */
-const TOPIC_PATTERN = /[ァ-ヴー]{3,}|(?![一願])\p{Script=Han}+/gu;
+const YES_NO_CRITERION_PATTERN =
+  /(says|states|answers) (whether|that they (have|are|did|do))|accepts|agrees|declines|consents/;
 
-function isYesNoTask(subScene: SubScene, taskId: string): boolean {
-  const leadLine = getLeadLine(subScene, taskId);
+function isYesNoTask(subScene: SubScene, { id, criterionEn }: Task): boolean {
+  const question = getLastSentence(getLeadLine(subScene, id));
   return (
-    isQuestion(leadLine) &&
-    !OPEN_QUESTION_PATTERN.test(leadLine.ja) &&
-    getSuggestedReplies(subScene, taskId).some(({ ja }) => YES_NO_REPLY_PATTERN.test(ja))
+    isQuestion(question) &&
+    !OPEN_QUESTION_PATTERN.test(question.ja) &&
+    YES_NO_CRITERION_PATTERN.test(criterionEn) &&
+    getSuggestedReplies(subScene, id).some(({ ja }) => YES_NO_REPLY_PATTERN.test(ja))
   );
 }
 
-function getFrame({ kana }: SpokenLine): string {
-  return splitKanaWords(kana).slice(1).join(' ');
+/** Adds each answer with the topic of the question before it: ポイントカードはありません. */
+function listYesNoAnswers(subScene: SubScene, task: Task): SpokenLine[] {
+  const { ja, kana } = getLastSentence(getLeadLine(subScene, task.id));
+  const [topicJa] = /^.+?は/.exec(ja) ?? [];
+  const [topicKana] = /^.+? は /.exec(kana) ?? [];
+  if (topicJa === undefined || topicKana === undefined) return YES_NO_ANSWERS;
+  return YES_NO_ANSWERS.flatMap((answer) => [
+    answer,
+    { ja: topicJa + answer.ja, kana: topicKana + answer.kana },
+  ]);
 }
 
 /**
- * Key phrases have no `taskId`. One answers a task when it names a topic of the task's question,
- * or differs from a suggested reply only in its first word (Suicaで for カードで).
+ * Key phrases have no `taskId`. One answers a task when it declines the thing that the question
+ * offers (袋はいりません), or names a means as the task's replies do (現金で for カードで).
  */
-function answersTask(phrase: Phrase, subScene: SubScene, taskId: string): boolean {
-  const leadLine = getLeadLine(subScene, taskId);
-  const topics = phrase.ja.match(TOPIC_PATTERN) ?? [];
-  return (
-    isQuestion(leadLine) &&
-    ((!isQuestion(phrase) && topics.some((topic) => leadLine.ja.includes(topic))) ||
-      getSuggestedReplies(subScene, taskId).some(
-        (reply) => getFrame(phrase).startsWith('で ') && getFrame(reply) === getFrame(phrase),
-      ))
-  );
+function answersTask(phrase: Phrase, subScene: SubScene, task: Task): boolean {
+  const [, declinedThing] = /^(.+)は(いり|あり)ません。$/.exec(phrase.ja) ?? [];
+  if (declinedThing !== undefined) return getLeadLine(subScene, task.id).ja.includes(declinedThing);
+  const namesMeans = ({ kana }: SpokenLine): boolean => /^\S+ で \S+( します)?。$/.test(kana);
+  return namesMeans(phrase) && getSuggestedReplies(subScene, task.id).some(namesMeans);
 }
 
 /** Lists candidates by priority: of two that match equally well, the earlier one wins. */
@@ -57,7 +62,7 @@ export function listCandidates(
   unmetTaskIds: readonly string[],
   readings: Readings,
 ): Candidate[] {
-  const [currentTaskId] = unmetTaskIds;
+  const currentTask = subScene.tasks.find(({ id }) => id === unmetTaskIds[0]);
   const taskIds = new Set([...unmetTaskIds, ...subScene.tasks.map(({ id }) => id)]);
   const answers = [...taskIds].flatMap((taskId) =>
     getSuggestedReplies(subScene, taskId).map((line): Candidate => ({
@@ -73,20 +78,24 @@ export function listCandidates(
       { ja: original, kana: applyReadings(original, readings), kind: 'mistake', taskId, mistake },
     ];
   });
-  const yesNoAnswers = YES_NO_ANSWERS.map((line): Candidate =>
-    currentTaskId !== undefined && isYesNoTask(subScene, currentTaskId)
-      ? { ...line, kind: 'answer', taskId: currentTaskId }
-      : { ...line, kind: 'courtesy' },
-  );
+  const yesNoAnswers =
+    currentTask && isYesNoTask(subScene, currentTask)
+      ? listYesNoAnswers(subScene, currentTask).map((line): Candidate => ({
+          ...line,
+          kind: 'answer',
+          taskId: currentTask.id,
+        }))
+      : YES_NO_ANSWERS.map((line): Candidate => ({ ...line, kind: 'courtesy' }));
   const keyPhrases = subScene.keyPhrases
     .filter(({ speaker }) => speaker === 'learner')
     .map((phrase): Candidate =>
-      currentTaskId !== undefined && answersTask(phrase, subScene, currentTaskId)
-        ? { ...phrase, kind: 'answer', taskId: currentTaskId }
+      currentTask && answersTask(phrase, subScene, currentTask)
+        ? { ...phrase, kind: 'answer', taskId: currentTask.id }
         : { ...phrase, kind: 'key-phrase' },
     );
   const echoes = [...subScene.previewLines, ...subScene.keyPhrases]
     .filter(({ speaker }) => speaker === 'other')
+    .flatMap((line) => [line, getLastSentence(line)])
     .map((line): Candidate => ({ ...line, kind: 'echo' }));
 
   return [

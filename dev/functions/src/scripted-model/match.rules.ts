@@ -1,8 +1,9 @@
-import type { SubScene } from '@tabimikan/core';
+import { isSpellingVariant, type SubScene } from '@tabimikan/core';
 import { listCandidates, type Candidate } from './candidate.rules';
 import { detectLanguage } from './language.rules';
 import { splitSentences } from './line.rules';
 import { collectReadings, measureSimilarity, type Similarity } from './similarity.rules';
+import { SYNONYMS } from './stock-lines';
 
 export interface Match {
   candidate: Candidate;
@@ -11,14 +12,15 @@ export interface Match {
 }
 
 const KEY_LENGTH_PER_TYPING_ERROR = 14;
+const MAX_TYPING_ERROR_COUNT = 2;
 const MIN_PRECISION = 0.55;
 /** The text consists of the line's keywords and hardly anything else. */
 const HIGH_PRECISION = 0.85;
 /** A task that the character has not reached needs more of its line. */
 const MIN_RECALL = { currentTask: 0.2, laterTask: 0.6 };
 
-function isWholeLine({ editDistance, keyLength }: Similarity): boolean {
-  return editDistance <= Math.min(2, Math.floor(keyLength / KEY_LENGTH_PER_TYPING_ERROR));
+function getTolerance({ keyLength }: Similarity): number {
+  return Math.min(MAX_TYPING_ERROR_COUNT, Math.floor(keyLength / KEY_LENGTH_PER_TYPING_ERROR));
 }
 
 function hasOtherNumber(text: string, { ja }: Candidate): boolean {
@@ -42,18 +44,30 @@ export function findMatches(
   unmetTaskIds: readonly string[],
   text: string,
 ): Match[] {
-  const readings = collectReadings([...subScene.keyPhrases, ...subScene.previewLines]);
+  const lines = [...subScene.previewLines, ...subScene.keyPhrases];
+  const readings = [...SYNONYMS, ...collectReadings(lines)];
   const candidates = listCandidates(subScene, unmetTaskIds, readings);
 
   function findMatch(sentence: string): Match | null {
+    // Sound keys fold long vowels, so ビル and ビール differ only in writing.
+    const identical = candidates.find(({ ja }) => isSpellingVariant(sentence, ja, null));
+    if (identical) return { candidate: identical, isWholeLine: true };
+
     const comparisons = candidates
       .filter((candidate) => !hasOtherNumber(sentence, candidate))
       .map((candidate) => ({ candidate, ...measureSimilarity(sentence, candidate, readings) }));
 
-    const [wholeLine] = comparisons
-      .filter(isWholeLine)
+    const [closest] = comparisons
+      .filter(
+        (comparison) =>
+          Math.min(comparison.editDistance, comparison.bodyEditDistance) <=
+          getTolerance(comparison),
+      )
       .sort((a, b) => a.editDistance - b.editDistance);
-    if (wholeLine) return { candidate: wholeLine.candidate, isWholeLine: true };
+    if (closest) {
+      const isWholeLine = closest.editDistance <= getTolerance(closest);
+      return { candidate: closest.candidate, isWholeLine };
+    }
 
     const [partial] = comparisons
       .filter(

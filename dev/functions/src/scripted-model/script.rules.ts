@@ -1,6 +1,5 @@
 import {
   getSuggestedReplies,
-  getTasksMet,
   MAX_LEARNER_TURNS,
   MAX_QUALITY,
   type InputLanguage,
@@ -8,8 +7,9 @@ import {
 } from '@tabimikan/core';
 import type { TurnContext } from '@tabimikan/functions/src/model/model';
 import type { ModelOutput } from '@tabimikan/functions/src/model/model-output.schema';
+import { getUnmetTaskIds } from '@tabimikan/functions/src/model/turn.rules';
 import { detectLanguage, transliterateRomaji } from './language.rules';
-import { isQuestion, joinLines, type Line } from './line.rules';
+import { getLastSentence, isQuestion, joinLines, type Line } from './line.rules';
 import { findMatches, type Match } from './match.rules';
 import { buildProgressReply, getLeadLine, getReminderLine } from './reply.rules';
 import { STOCK_LINES } from './stock-lines';
@@ -48,17 +48,15 @@ function buildReminderReply(
   match: Match | null,
   language: InputLanguage,
 ): Line {
-  return match?.candidate.kind === 'repeat-request'
-    ? joinLines([STOCK_LINES.repeat, getLeadLine(subScene, taskId)])
-    : joinLines([getReaction(match, language), getReminderLine(subScene, taskId)]);
+  if (match?.candidate.kind !== 'repeat-request') {
+    return joinLines([getReaction(match, language), getReminderLine(subScene, taskId)]);
+  }
+  return joinLines([STOCK_LINES.repeat, getLastSentence(getLeadLine(subScene, taskId))]);
 }
 
 /** Plays one turn from the content alone. Variations are not played. */
 export function buildScriptedOutput({ subScene, earlierTurns, text }: TurnContext): ModelOutput {
-  const earlierTasksMet = getTasksMet(earlierTurns);
-  const unmetTaskIds = subScene.tasks
-    .map(({ id }) => id)
-    .filter((id) => !earlierTasksMet.includes(id));
+  const unmetTaskIds = getUnmetTaskIds(subScene, earlierTurns);
   const [currentTaskId] = unmetTaskIds;
   if (currentTaskId === undefined) throw new Error('Expected at least one unmet task');
 

@@ -4,12 +4,14 @@ import { splitKanaWords, type Line } from './line.rules';
 
 export type SpokenLine = Pick<Line, 'ja' | 'kana'>;
 
-/** Kana by the kanji, digits or Latin letters that it reads. */
-export type Readings = ReadonlyMap<string, string>;
+/** Kanji, digits or Latin letters with their kana, longest first. */
+export type Readings = readonly (readonly [written: string, kana: string])[];
 
 export interface Similarity {
-  /** Edit distance between the sound keys, without opening interjections. */
+  /** The edit distance between the two sound keys. */
   editDistance: number;
+  /** The same without an opening はい or すみません on either side. */
+  bodyEditDistance: number;
   keyLength: number;
   /** The share of the line's keywords that the text contains. */
   recall: number;
@@ -22,36 +24,57 @@ export interface Similarity {
 const FUNCTION_WORD_PATTERN =
   /^(.|から|まで|ので|でも|はい|いえ|いいえ|では|あの|[こそ][れこの]|もう|いい|です|でした|[いし]ま(す|せん|した)|ありま(す|せん)|おねがい|ください|すみません|もらえます|できます)$/;
 const QUESTION_WORD_PATTERN = /^(どこ|どれ|どの|どう|なに|なん|いつ|いくら|くらい|ぐらい)$/;
-const INTERJECTION_KEY_PATTERN = /^(sumimasen|wai|ie|dewa|zya)(?=.{5})/;
-const ENDING_KEY_PATTERN =
-  /sumimasen|negai|kudasai|(ari|morae|deki|si|i)?mas(u|en|ita)(ka)?|desu(ka|ne)?/g;
+const INTERJECTION_PATTERN =
+  /^(すみません|はい|いいえ|いえ|では|じゃあ?|あの|sumimasen|hai|ii?e|dewa|jaa?|ano)[、,\s]+(?=\S)/i;
+const ENDING_KEY_PATTERN = /o?negai|kudasai|(ari|morae|deki|si|i)?mas(u|en|ita)(ka)?|desu(ka|ne)?/g;
 /** The mean length of a kanji's reading in a sound key. */
 const KANJI_KEY_LENGTH = 3;
 const MIN_KEYWORD_KEY_LENGTH = 3;
 
+/** Every turn compares the text with some 60 lines, whose keys and readings never change. */
+function memoize<Result>(
+  compute: (...texts: [string, string?]) => Result,
+): (...texts: [string, string?]) => Result {
+  const results = new Map<string, Result>();
+  return (...texts) => {
+    const key = texts.join('\n');
+    const result = results.get(key) ?? compute(...texts);
+    results.set(key, result);
+    return result;
+  };
+}
+
+const getSoundKey = memoize((text) => toSoundKey(text));
+const getFurigana = memoize((ja, kana = '') => alignFurigana(ja, kana) ?? []);
+
 export function collectReadings(lines: readonly SpokenLine[]): Readings {
-  const segments = lines
-    .flatMap(({ ja, kana }) => alignFurigana(ja, kana) ?? [])
-    .flatMap((word) => word.segments);
-  return new Map(
-    segments.flatMap(({ text, reading }) => (reading === null ? [] : [[text, reading] as const])),
-  );
+  return lines
+    .flatMap(({ ja, kana }) => getFurigana(ja, kana))
+    .flatMap((word) => word.segments)
+    .flatMap(({ text, reading }) => (reading === null ? [] : [[text, reading] as const]))
+    .sort(([a], [b]) => b.length - a.length);
 }
 
 export function applyReadings(text: string, readings: Readings): string {
-  return [...readings]
-    .sort(([a], [b]) => b.length - a.length)
-    .reduce((result, [written, kana]) => result.replaceAll(written, kana), text.normalize('NFKC'));
+  return readings.reduce(
+    (result, [written, kana]) => result.replaceAll(written, kana),
+    text.normalize('NFKC'),
+  );
 }
 
-export function listKeywords(kana: string): string[] {
+function listKeywords(kana: string): string[] {
   return splitKanaWords(kana)
     .filter((word) => !FUNCTION_WORD_PATTERN.test(word))
-    .map((word) => word.replace(/(?<=.{3})ま(す|せん|した)$/, ''));
+    .map((word) => word.replace(/(?<=.{3})ま(す|せん|した)$/, ''))
+    .filter((keyword) => getSoundKey(keyword).length >= MIN_KEYWORD_KEY_LENGTH);
 }
 
 function sumKeyLengths(keywords: readonly string[]): number {
-  return keywords.reduce((sum, keyword) => sum + toSoundKey(keyword).length, 0);
+  return keywords.reduce((sum, keyword) => sum + getSoundKey(keyword).length, 0);
+}
+
+function getBodyKey(reading: string): string {
+  return getSoundKey(reading.replace(INTERJECTION_PATTERN, ''));
 }
 
 /** Compares by sound, so that kanji, kana and romaji spellings of `text` are alike. */
@@ -60,21 +83,21 @@ export function measureSimilarity(
   line: SpokenLine,
   sceneReadings: Readings,
 ): Similarity {
-  const readings = new Map([...sceneReadings, ...collectReadings([line])]);
-  const textKey = toSoundKey(applyReadings(text, readings)).replace(INTERJECTION_KEY_PATTERN, '');
-  const lineKey = toSoundKey(line.kana).replace(INTERJECTION_KEY_PATTERN, '');
+  // A kanji with several readings in the scene takes the one that it has in `line`.
+  const reading = applyReadings(applyReadings(text, collectReadings([line])), sceneReadings);
+  const textKey = getBodyKey(reading);
+  const lineKey = getBodyKey(line.kana);
 
-  const keywords = listKeywords(line.kana).filter(
-    (keyword) => toSoundKey(keyword).length >= MIN_KEYWORD_KEY_LENGTH,
-  );
-  const matchedKeywords = keywords.filter((keyword) => textKey.includes(toSoundKey(keyword)));
+  const keywords = listKeywords(line.kana);
+  const matchedKeywords = keywords.filter((keyword) => textKey.includes(getSoundKey(keyword)));
   const matchedLength = sumKeyLengths(matchedKeywords);
   const contentLength = textKey
     .replace(ENDING_KEY_PATTERN, '')
     .replace(/[^a-z]/g, '?'.repeat(KANJI_KEY_LENGTH)).length;
 
   return {
-    editDistance: distance(textKey, lineKey),
+    editDistance: distance(getSoundKey(reading), getSoundKey(line.kana)),
+    bodyEditDistance: distance(textKey, lineKey),
     keyLength: lineKey.length,
     recall: matchedLength / Math.max(1, sumKeyLengths(keywords)),
     precision: matchedLength / Math.max(1, matchedLength, contentLength),

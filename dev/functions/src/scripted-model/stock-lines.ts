@@ -61,6 +61,8 @@ export const YES_NO_ANSWERS = listLines({
 export const REPEAT_REQUESTS = listLines({
   わかりません: 'わかりません',
   分かりません: 'わかりません',
+  よくわかりません: 'よく わかりません',
+  日本語がよく分かりません: 'にほんご が よく わかりません',
   もう一度: 'もう いちど',
   もう一度お願いします: 'もう いちど おねがい します',
   もう一度言ってください: 'もう いちど いって ください',
@@ -76,3 +78,6 @@ export const COURTESIES = listLines({
   ありがとうございます: 'ありがとう ございます',
   わかりました: 'わかりました',
 });
+
+/** Full names that the content shortens. */
+export const SYNONYMS = Object.entries({ クレジットカード: 'カード' });
