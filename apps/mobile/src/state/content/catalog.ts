@@ -6,6 +6,7 @@ export interface Catalog extends Content {
   getSubScene(subSceneId: string): SubScene;
   /** For stored ids, whose sub-scene a content update may have removed. */
   findSubScene(subSceneId: string): SubScene | null;
+  findSubSceneLevel(subSceneId: string): Level | null;
 }
 
 export function createCatalog(content: Content): Catalog {
@@ -24,5 +25,7 @@ export function createCatalog(content: Content): Catalog {
       return subScene;
     },
     findSubScene: (subSceneId) => subSceneById.get(subSceneId) ?? null,
+    findSubSceneLevel: (subSceneId) =>
+      content.levels.find(({ id }) => id === subSceneById.get(subSceneId)?.levelId) ?? null,
   };
 }
