@@ -1,0 +1,51 @@
+import { AppText, Callout, SPACING } from '@tabimikan/ui';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { CardContent } from '../../../state/corrections/card.schema';
+import { isMatchingAttempt } from '../attempt.rules';
+import { REVIEW_STRINGS as STRINGS } from '../corrections.strings';
+import { CardDetails } from './CardDetails';
+
+interface ReviewAnswerProps {
+  content: CardContent;
+  /** Empty when the learner asked for the answer without trying. */
+  attempt: string;
+}
+
+export function ReviewAnswer({ content, attempt }: ReviewAnswerProps): ReactElement {
+  const hasAttempt = attempt !== '';
+  const isMatch = hasAttempt && isMatchingAttempt(attempt, content);
+  const verdict = isMatch ? STRINGS.matchTitle : STRINGS.mismatchTitle;
+  const announcement = hasAttempt ? verdict : STRINGS.answerTitle;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  return (
+    <View style={styles.container}>
+      {hasAttempt && (
+        <Callout
+          tone={isMatch ? 'success' : 'info'}
+          icon={isMatch ? CheckCircleIcon : InfoIcon}
+          title={verdict}
+          message={isMatch ? undefined : STRINGS.mismatchMessage}
+          style={styles.verdict}
+        >
+          <AppText variant="heading" weight="regular" font="japanese">
+            {attempt}
+          </AppText>
+        </Callout>
+      )}
+      <AppText role="heading" variant="heading">
+        {STRINGS.answerTitle}
+      </AppText>
+      <CardDetails content={content} originalLabel={STRINGS.originalLabel} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.gap },
+  verdict: { paddingVertical: SPACING.lg },
+});
