@@ -28,6 +28,8 @@ export type TurnOutcome =
 export interface ConversationService {
   /** The reply of the turn in flight, as far as it has arrived. */
   streamedReply: Pick<StoreApi<ReplyChunk | null>, 'getState' | 'getInitialState' | 'subscribe'>;
+  /** The session that was already active at launch, if any. */
+  resumedSessionId: string | null;
   sendTurn(text: string): Promise<TurnOutcome>;
   recordHint(taskId: string): void;
   /** Scores the session. Resolves with its history index, or null if no session is active. */
@@ -118,6 +120,7 @@ export function createConversationService(
 
   return {
     streamedReply,
+    resumedSessionId: currentSession.getActiveSession()?.id ?? null,
     sendTurn,
     recordHint(taskId) {
       const session = currentSession.getActiveSession();
