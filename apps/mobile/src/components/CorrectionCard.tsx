@@ -52,9 +52,7 @@ export function CorrectionCard({
           highlights={changedRanges.better}
           style={styles.line}
         />
-        <View style={styles.speakButton}>
-          <SpeakButton line={{ ja: better, kana: betterKana }} variant="tint" />
-        </View>
+        <SpeakButton line={{ ja: better, kana: betterKana }} style={styles.speakButton} />
       </View>
       <AppText variant="caption" color="textSecondary">
         {noteZh}

@@ -1,0 +1,84 @@
+import { AppText, createStyles, FONT_FAMILY, selectStyles, useColors } from '@tabimikan/ui';
+import type { ReactElement, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { PRACTICE_STRINGS } from '../practice.strings';
+
+const LABEL = PRACTICE_STRINGS.composer.label;
+const MAX_VISIBLE_LINE_COUNT = 4;
+const MAX_FONT_SCALE = 1.6;
+
+interface ComposerInputProps extends Pick<
+  TextInputProps,
+  'defaultValue' | 'autoFocus' | 'onChangeText' | 'onSubmitEditing'
+> {
+  ref: Ref<TextInput>;
+  /** The input's current text. It only sizes the field. */
+  text: string;
+  /** Shown after `text` during dictation; otherwise null. */
+  interimTranscript: string | null;
+}
+
+/**
+ * The input has no `value`, no `maxLength` and one font: each would interrupt IME composition.
+ * The text behind it sets its height, and draws the placeholder in the Chinese font.
+ */
+export function ComposerInput({
+  text,
+  interimTranscript,
+  ...inputProps
+}: ComposerInputProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const isDictating = interimTranscript !== null;
+  const backdropText = text + (interimTranscript ?? '');
+  const isEmpty = backdropText === '';
+
+  return (
+    <View style={styles.container}>
+      <AppText
+        aria-hidden
+        font={isEmpty ? 'chinese' : 'japanese'}
+        color={isEmpty ? 'textTertiary' : 'textPrimary'}
+        numberOfLines={isEmpty ? 1 : MAX_VISIBLE_LINE_COUNT}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={selectStyles(styles, 'text', { hidden: !isEmpty && !isDictating })}
+      >
+        {isEmpty ? LABEL : backdropText}
+      </AppText>
+      <TextInput
+        {...inputProps}
+        aria-label={LABEL}
+        multiline
+        submitBehavior="submit"
+        // `submitBehavior` overrides this on a phone; a browser needs it to submit on Enter.
+        blurOnSubmit
+        enterKeyHint="send"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        selectionColor={colors.brand}
+        style={selectStyles(styles, 'text', 'input', { hidden: isDictating })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { flex: 1, paddingVertical: 11 },
+  text: { fontSize: 16, lineHeight: 22 },
+  input: {
+    color: colors.textPrimary,
+    fontFamily: FONT_FAMILY.japanese,
+    includeFontPadding: false,
+    inset: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 11,
+    position: 'absolute',
+    textAlignVertical: 'top',
+  },
+  hidden: { opacity: 0 },
+}));

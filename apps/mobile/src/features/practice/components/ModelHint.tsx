@@ -1,0 +1,33 @@
+import type { JapaneseLine } from '@tabimikan/core';
+import { Callout, RADIUS } from '@tabimikan/ui';
+import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AI_BUBBLE_OFFSET } from '../../../components/chat/AiBubble';
+import { PRACTICE_STRINGS } from '../practice.strings';
+import { Suggestion } from './Suggestion';
+
+const STRINGS = PRACTICE_STRINGS.hint;
+
+interface ModelHintProps {
+  line: JapaneseLine;
+  isAfterChinese: boolean;
+  onFill: ((text: string) => void) | null;
+}
+
+/** The line that the model suggests when the learner wrote Chinese or is stuck. */
+export function ModelHint({ line, isAfterChinese, onFill }: ModelHintProps): ReactElement {
+  return (
+    <Callout
+      icon={LightbulbIcon}
+      message={isAfterChinese ? STRINGS.afterChinese : STRINGS.whenStuck}
+      style={styles.callout}
+    >
+      <Suggestion line={line} onFill={onFill} />
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { borderRadius: RADIUS.button, marginLeft: AI_BUBBLE_OFFSET },
+});

@@ -1,0 +1,89 @@
+import type { SubScene } from '@tabimikan/core';
+import { AppText, Button, createStyles, IconButton, RADIUS, SPACING } from '@tabimikan/ui';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RolePortrait } from '../../../components/RolePortrait';
+import { PRACTICE_STRINGS } from '../practice.strings';
+import { ListeningModeButton } from './ListeningModeButton';
+
+const STRINGS = PRACTICE_STRINGS.header;
+const LAST_TURN_COUNT = 3;
+const MIN_WIDTH_FOR_PORTRAIT = 360;
+
+interface PracticeHeaderProps {
+  subScene: SubScene;
+  /** Null once the conversation takes no more turns. */
+  remainingTurnCount: number | null;
+  onLeave(): void;
+  onEnd(): void;
+  children: ReactNode;
+}
+
+export function PracticeHeader({
+  subScene,
+  remainingTurnCount,
+  onLeave,
+  onEnd,
+  children,
+}: PracticeHeaderProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
+      <View style={styles.row}>
+        <IconButton icon={XIcon} label={STRINGS.leave} variant="muted" onPress={onLeave} />
+        {width / fontScale >= MIN_WIDTH_FOR_PORTRAIT && (
+          <RolePortrait portrait={subScene.portrait} size={40} />
+        )}
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {subScene.aiRoleZh}
+          </AppText>
+          <TurnCounter remainingTurnCount={remainingTurnCount} />
+        </View>
+        <ListeningModeButton />
+        {remainingTurnCount !== null && (
+          <Button label={STRINGS.end} variant="secondary" size="small" onPress={onEnd} />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function TurnCounter({
+  remainingTurnCount,
+}: Pick<PracticeHeaderProps, 'remainingTurnCount'>): ReactElement {
+  if (remainingTurnCount !== null && remainingTurnCount <= LAST_TURN_COUNT) {
+    return (
+      <AppText variant="caption" weight="bold" color="dangerText">
+        {STRINGS.lastTurns(remainingTurnCount)}
+      </AppText>
+    );
+  }
+  return (
+    <AppText variant="caption" color="textTertiary">
+      {remainingTurnCount === null ? STRINGS.closed : STRINGS.turnsLeft(remainingTurnCount)}
+    </AppText>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: {
+    backgroundColor: colors.surface,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+    paddingBottom: SPACING.xs,
+  },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  titles: { flex: 1 },
+}));
