@@ -1,0 +1,45 @@
+import { PREVIEW_POINTS } from '@tabimikan/core';
+import { AppText, Callout, RADIUS, SPACING, TONES } from '@tabimikan/ui';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import type { ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import { PREVIEW_STRINGS } from '../preview.strings';
+import type { CompletionStatus } from '../usePreviewCompletion';
+
+interface CompletionCardProps extends Pick<ViewProps, 'onLayout'> {
+  status: CompletionStatus;
+}
+
+export function CompletionCard({ status, onLayout }: CompletionCardProps): ReactElement {
+  const tone = status === 'unread' ? 'neutral' : 'success';
+  const isRepeated = status === 'repeated';
+  return (
+    <Callout
+      accessible
+      testID="preview-completion"
+      onLayout={onLayout}
+      tone={tone}
+      icon={SealCheckIcon}
+      title={PREVIEW_STRINGS.completion[status]}
+      trailing={
+        <AppText
+          variant="caption"
+          weight={isRepeated ? 'regular' : 'bold'}
+          color={TONES[tone].text}
+          align="right"
+          style={styles.points}
+        >
+          {isRepeated
+            ? PREVIEW_STRINGS.alreadyAwarded
+            : PREVIEW_STRINGS.formatPoints(PREVIEW_POINTS)}
+        </AppText>
+      }
+      style={styles.card}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.button, minHeight: 54, paddingHorizontal: SPACING.card },
+  points: { flexShrink: 1 },
+});

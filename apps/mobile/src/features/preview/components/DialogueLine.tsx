@@ -1,0 +1,89 @@
+import type { PreviewLine, SubScene } from '@tabimikan/core';
+import { AppText, Callout, createStyles, JapaneseText, selectStyles, SPACING } from '@tabimikan/ui';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { BookmarkButton } from '../../../components/BookmarkButton';
+import { CircleMarker } from '../../../components/CircleMarker';
+import { RolePortrait } from '../../../components/RolePortrait';
+import { SpeakButton } from '../../../components/speech/SpeakButton';
+import { useBookmark } from '../../../state/bookmarks/useBookmark';
+import { useSetting } from '../../../state/settings/useSetting';
+import { PREVIEW_STRINGS } from '../preview.strings';
+
+const AVATAR_SIZE = 32;
+
+interface DialogueLineProps {
+  subScene: SubScene;
+  line: PreviewLine;
+  /** True while play-all is speaking this line. */
+  isPlaying: boolean;
+  /** Called when `isPlaying` becomes true. */
+  onPlay: (lineView: View) => void;
+}
+
+export const DialogueLine = memo(function DialogueLine({
+  subScene,
+  line,
+  isPlaying,
+  onPlay,
+}: DialogueLineProps): ReactElement {
+  const styles = useStyles();
+  const showRomaji = useSetting('showRomaji');
+  const bookmark = useBookmark(line);
+  const viewRef = useRef<View>(null);
+  const isLearner = line.speaker === 'learner';
+
+  useEffect(() => {
+    if (isPlaying && viewRef.current !== null) onPlay(viewRef.current);
+  }, [isPlaying, onPlay]);
+
+  return (
+    <View
+      ref={viewRef}
+      testID={isPlaying ? 'playing-line' : undefined}
+      collapsable={false}
+      style={selectStyles(styles, 'line', { playing: isPlaying })}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={PREVIEW_STRINGS.formatSpeaker(
+          isLearner ? PREVIEW_STRINGS.learner : subScene.aiRoleZh,
+        )}
+      >
+        {isLearner ? (
+          <CircleMarker content={PREVIEW_STRINGS.learner} tone="brand" size={AVATAR_SIZE} />
+        ) : (
+          <RolePortrait portrait={subScene.portrait} size={AVATAR_SIZE} />
+        )}
+      </View>
+      <View style={styles.body}>
+        <JapaneseText ja={line.ja} kana={line.kana} showRomaji={showRomaji} />
+        <View style={styles.meaningRow}>
+          <AppText color="textSecondary" style={styles.meaning}>
+            {line.zh}
+          </AppText>
+          <BookmarkButton {...bookmark} />
+          <SpeakButton line={line} />
+        </View>
+        {line.noteZh !== undefined && <Callout message={line.noteZh} style={styles.note} />}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  line: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: 10,
+    paddingBottom: 10,
+    paddingHorizontal: SPACING.card,
+    paddingTop: SPACING.card,
+  },
+  playing: { backgroundColor: colors.brandTint },
+  body: { flex: 1 },
+  meaningRow: { alignItems: 'center', flexDirection: 'row', marginRight: -SPACING.xs },
+  meaning: { flex: 1, paddingVertical: SPACING.xs },
+  note: { marginBottom: 6, marginTop: SPACING.xs },
+}));

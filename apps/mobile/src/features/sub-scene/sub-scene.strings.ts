@@ -1,0 +1,53 @@
+export const SUB_SCENE_STRINGS = {
+  formatPosition: (levelTitleZh: string, order: number) => `${levelTitleZh} · 场景 ${order}`,
+  roleCaption: '和你对话的是',
+  tasksTitle: '你的任务',
+  preview: '预习',
+  start: '开始练习',
+  starting: '正在准备',
+  resume: '继续对话',
+  lockBadge: '解锁',
+  access: {
+    formatFree: (sessionCount: number) => `今日还可免费练 ${sessionCount} 次`,
+    unlimited: '无限练习，想练几次都可以',
+    locked: '今日免费次数已用完，明天零点恢复',
+    resumable: '上次的对话还在，继续不扣次数',
+  },
+  consent: {
+    title: '和 AI 对话之前',
+    formatMessage: (providerName: string) => `对话由 ${providerName} 提供的 AI 模型生成。`,
+    sentData: '你在对话里发送的文字会交给它处理，用来生成回复、评分和纠错。',
+    withheldData: '不会附带你的身份或购买记录。请不要输入真实的证件号、卡号等个人信息。',
+    accuracy: 'AI 偶尔会出错，遇到不妥的回复可以举报。',
+    privacyLink: '查看隐私政策',
+    accept: '同意并开始',
+    decline: '暂不同意',
+  },
+  replacement: {
+    title: '还有一段对话没聊完',
+    formatMessage: (titleZh: string) => `开始新的练习会放弃“${titleZh}”的对话，那一次不计成绩。`,
+    resume: '回到那段对话',
+    confirm: '放弃并开始新练习',
+    cancel: '取消',
+  },
+  retry: '重试',
+  dismiss: '知道了',
+  previewFirst: '先去预习',
+  failures: {
+    network: {
+      title: '需要网络',
+      message: '联网后就能开始对话，免费次数没有扣除。\n预习不用联网，现在就能看。',
+    },
+    unreachable: { title: '暂时连不上服务器', message: '请稍后再试，免费次数没有扣除。' },
+    'rolling-limit': {
+      title: '先休息一下吧',
+      message: '最近 24 小时开始的练习太多了，请晚些再来。这次没有扣除免费次数。',
+    },
+    'rate-limit': { title: '操作有点快', message: '等一分钟再试，免费次数没有扣除。' },
+    'unknown-sub-scene': {
+      title: '这个场景暂时不能练习',
+      message: '请更新应用，或过几天再来。免费次数没有扣除。',
+    },
+    unexpected: { title: '没能开始对话', message: '出了点问题，请再试一次。免费次数没有扣除。' },
+  },
+} as const;
