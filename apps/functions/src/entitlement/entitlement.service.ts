@@ -8,6 +8,7 @@ import {
 } from '@tabimikan/core';
 import type { Clock } from '../clock';
 import type { DocumentStore } from '../database/document-store';
+import { runWithDeadline } from '../deadline';
 import type { Logger } from '../logger';
 import type { ActiveSubscription, PurchaseVerifiers } from './purchase-verifier';
 import { createPurchaseRepository, hashPurchase, type Purchase } from './purchase.repository';
@@ -61,17 +62,15 @@ export function createEntitlementService({
     query: Promise<Value>,
     timeoutMs: number,
   ): Promise<Value | 'unavailable'> {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise<never>((_resolve, reject) => {
-      timer = setTimeout(() => reject(new Error(`Timed out after ${timeoutMs} ms`)), timeoutMs);
-    });
     try {
-      return await Promise.race([query, timeout]);
+      return await runWithDeadline(
+        () => query,
+        timeoutMs,
+        () => new Error(`Timed out after ${timeoutMs} ms`),
+      );
     } catch (error) {
       logger.error('Store query failed', { cause: String(error) });
       return 'unavailable';
-    } finally {
-      clearTimeout(timer);
     }
   }
 

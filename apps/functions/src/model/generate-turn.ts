@@ -1,4 +1,5 @@
 import type { ReplyChunk, Turn } from '@tabimikan/core';
+import { runWithDeadline } from '../deadline';
 import { ModelError, type Model, type TokenUsage, type TurnContext } from './model';
 import { parseModelOutput, parseReplyChunk } from './parse-model-output';
 import { buildTurn } from './turn.rules';
@@ -18,22 +19,8 @@ interface GeneratedTurn {
   usage: TokenUsage | null;
 }
 
-async function runWithDeadline<Result>(
-  run: (signal: AbortSignal) => Promise<Result>,
-): Promise<Result> {
-  const controller = new AbortController();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const deadline = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => {
-      reject(new ModelError('model-timeout', `No complete reply in ${MODEL_DEADLINE_MS} ms`));
-      controller.abort();
-    }, MODEL_DEADLINE_MS);
-  });
-  try {
-    return await Promise.race([deadline, run(controller.signal)]);
-  } finally {
-    clearTimeout(timer);
-  }
+function createTimeoutError(): ModelError {
+  return new ModelError('model-timeout', `No complete reply in ${MODEL_DEADLINE_MS} ms`);
 }
 
 /** Calls `onChunk` only when the reply text changes, not for the fields after it. */
@@ -63,7 +50,7 @@ export function generateTurn(
     return { turn: buildTurn(context, parseModelOutput(output)), usage };
   }
 
-  return runWithDeadline(async (signal) => {
+  async function runWithRetry(signal: AbortSignal): Promise<GeneratedTurn> {
     try {
       return await runAttempt(signal);
     } catch (error) {
@@ -71,5 +58,7 @@ export function generateTurn(
       await beforeRetry?.(error);
       return runAttempt(signal);
     }
-  });
+  }
+
+  return runWithDeadline(runWithRetry, MODEL_DEADLINE_MS, createTimeoutError);
 }
