@@ -1,0 +1,82 @@
+import type { ProductId } from '@tabimikan/core';
+import { AppText, BottomBar, Button, ScreenHeader, SPACING } from '@tabimikan/ui';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { StackParamList } from '../../../platform/routes';
+import { usePracticeAccess } from '../../../state/allowance/usePracticeAccess';
+import { useRestorePurchases } from '../../../state/entitlement/useRestorePurchases';
+import { PAYWALL_STRINGS } from '../paywall.strings';
+import { formatPeriodPrice } from '../plan.rules';
+import { usePlans } from '../usePlans';
+import { FooterLink } from './FooterLink';
+import { OfferSummary } from './OfferSummary';
+import { PlanList } from './PlanList';
+
+interface OfferProps {
+  isBuying: boolean;
+  onBuy: (productId: ProductId) => void;
+  onOpenDocument: (documentId: StackParamList['LegalDocument']['documentId']) => void;
+  onClose: () => void;
+}
+
+export function Offer({ isBuying, onBuy, onOpenDocument, onClose }: OfferProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const access = usePracticeAccess();
+  const plans = usePlans();
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const isBusy = isBuying || isRestoring;
+  const product = plans.kind === 'loaded' ? plans.selectedProduct : null;
+
+  return (
+    <>
+      <ScreenHeader onClose={onClose} style={styles.header} />
+      <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={styles.content}>
+        <OfferSummary
+          freeSessionCount={access.kind === 'free' ? access.sessionCount : 0}
+          plans={<PlanList plans={plans} isDisabled={isBusy} />}
+        />
+      </ScrollView>
+      <BottomBar>
+        {plans.kind === 'unavailable' ? (
+          <Button label={PAYWALL_STRINGS.reloadPlans} onPress={plans.reload} />
+        ) : (
+          <Button
+            label={isBuying ? PAYWALL_STRINGS.buying : PAYWALL_STRINGS.buy}
+            isLoading={isBuying}
+            isDisabled={product === null || isRestoring}
+            onPress={() => product && onBuy(product.productId)}
+          />
+        )}
+        {plans.kind !== 'unavailable' && (
+          <AppText variant="label" color="textTertiary" align="center">
+            {product
+              ? PAYWALL_STRINGS.renewalSummary(formatPeriodPrice(product))
+              : PAYWALL_STRINGS.loadingPlans}
+          </AppText>
+        )}
+        <View style={styles.links}>
+          <FooterLink
+            label={isRestoring ? PAYWALL_STRINGS.restoring : PAYWALL_STRINGS.restore}
+            isDisabled={isBusy}
+            onPress={restorePurchases}
+          />
+          <FooterLink label={PAYWALL_STRINGS.terms} onPress={() => onOpenDocument('terms')} />
+          <FooterLink label={PAYWALL_STRINGS.privacy} onPress={() => onOpenDocument('privacy')} />
+        </View>
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { left: 0, position: 'absolute', top: 0, zIndex: 1 },
+  content: { gap: SPACING.gap, padding: SPACING.gutter, paddingTop: SPACING.sm },
+  links: {
+    columnGap: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginVertical: -SPACING.sm,
+  },
+});

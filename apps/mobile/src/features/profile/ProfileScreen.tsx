@@ -1,0 +1,70 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { AppText, ListRow, Screen, SPACING } from '@tabimikan/ui';
+import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabScreenProps } from '../../platform/routes';
+import { useRestorePurchases } from '../../state/entitlement/useRestorePurchases';
+import { PracticeSettings } from './components/PracticeSettings';
+import { ProgressTotals } from './components/ProgressTotals';
+import { ResetProgressRow } from './components/ResetProgressRow';
+import { RowGroup } from './components/RowGroup';
+import { SubscriptionCard } from './components/SubscriptionCard';
+import { PROFILE_STRINGS } from './profile.strings';
+
+export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useBottomTabBarHeight();
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+
+  return (
+    <Screen style={{ paddingTop: insets.top }}>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + SPACING.gap }]}
+      >
+        <AppText role="heading" variant="display">
+          {PROFILE_STRINGS.title}
+        </AppText>
+        <SubscriptionCard
+          onSubscribe={() => navigation.navigate('Paywall', { subSceneId: null })}
+        />
+        <ProgressTotals />
+        <PracticeSettings />
+        <RowGroup>
+          <ListRow
+            title={PROFILE_STRINGS.history}
+            icon={ClockCounterClockwiseIcon}
+            onPress={() => navigation.navigate('History')}
+          />
+          <ListRow
+            title={PROFILE_STRINGS.restore}
+            icon={ArrowsClockwiseIcon}
+            isLoading={isRestoring}
+            onPress={restorePurchases}
+          />
+          <ListRow
+            title={PROFILE_STRINGS.privacy}
+            icon={ShieldCheckIcon}
+            onPress={() => navigation.navigate('PrivacySettings')}
+          />
+          <ListRow
+            title={PROFILE_STRINGS.about}
+            icon={InfoIcon}
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowGroup>
+        <RowGroup>
+          <ResetProgressRow />
+        </RowGroup>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
+});

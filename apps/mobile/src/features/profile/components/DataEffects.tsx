@@ -1,0 +1,31 @@
+import { AppText, Badge, SPACING } from '@tabimikan/ui';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PROFILE_STRINGS } from '../profile.strings';
+
+/** What a destructive action removes and what it keeps. */
+export function DataEffects({ removed, kept }: { removed: string; kept: string }): ReactElement {
+  const effects = [
+    { label: PROFILE_STRINGS.removedLabel, tone: 'danger', description: removed },
+    { label: PROFILE_STRINGS.keptLabel, tone: 'success', description: kept },
+  ] as const;
+
+  return (
+    <View style={styles.list}>
+      {effects.map(({ label, tone, description }) => (
+        <View key={label} accessible style={styles.effect}>
+          <Badge label={label} tone={tone} />
+          <AppText variant="caption" color="textSecondary" style={styles.description}>
+            {description}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.md },
+  effect: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.sm },
+  description: { flex: 1, paddingTop: SPACING.xxs },
+});

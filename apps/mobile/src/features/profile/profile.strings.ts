@@ -1,0 +1,106 @@
+import { FREE_SESSIONS_PER_DAY, type ProductId } from '@tabimikan/core';
+
+export const PROFILE_STRINGS = {
+  title: '我的',
+  subscription: {
+    freeTitle: '免费版',
+    freeDetail: `每天 ${FREE_SESSIONS_PER_DAY} 次对话练习`,
+    subscribe: '开通无限练习',
+    activeTitle: '无限练习',
+    planTitles: {
+      'unlimited.monthly': '无限练习 · 按月',
+      'unlimited.yearly': '无限练习 · 按年',
+    } satisfies Record<ProductId, string>,
+    dateFormat: 'yyyy年M月d日',
+    expiryDetail: (date: string) => `本期至 ${date}`,
+    renewalDetail: '联网后更新续订状态',
+    manage: '管理订阅',
+    manageFailed: '没能打开订阅页面，请到应用商店的“订阅”里管理',
+    staleTitle: '订阅待确认',
+    staleDetail: '联网确认后恢复无限练习',
+    recheck: '立即确认',
+    recheckFailed: '没能确认订阅，请检查网络后再试',
+  },
+  completedCount: '完成场景',
+  practiceCount: '练习次数',
+  meanScore: '平均分',
+  noScore: '—',
+  showRomaji: '显示罗马字',
+  readRepliesAloud: '自动朗读对方的话',
+  listeningMode: '盲听模式',
+  listeningModeDetail: '先听对方说，点一下再看文字',
+  history: '练习记录',
+  restore: '恢复购买',
+  privacy: '隐私与数据',
+  about: '关于旅橘日语',
+  reset: {
+    row: '重置学习进度',
+    title: '重置学习进度？',
+    message: '小橘会变回种子，重置后无法找回。',
+    removed: '关卡进度、小橘的成长值、练习记录和错句本',
+    kept: '订阅、设置和收藏的句子',
+    confirm: '确认重置',
+    done: '已重置，和小橘重新出发吧',
+  },
+  removedLabel: '会清除',
+  keptLabel: '会保留',
+  cancel: '取消',
+  contact: '联系我们',
+  mailFailed: (address: string) => `没能打开邮件应用，请写信到 ${address}`,
+} as const;
+
+export const PRIVACY_STRINGS = {
+  consent: {
+    section: 'AI 对话练习',
+    granted: '已同意',
+    notGranted: '未同意',
+    description: (providerName: string) =>
+      `练习时，你发送的文字会交给 ${providerName} 生成回复和点评。`,
+    notGrantedNote: '下次开始练习前，会先征求你的同意。',
+    withdraw: '撤回同意',
+    title: '撤回同意？',
+    message: '进行中的对话会结束并照常计分。预习和复习不受影响，下次练习前会再问你一次。',
+    confirm: '确认撤回',
+    done: '已撤回同意',
+  },
+  identifiers: {
+    section: '匿名编号',
+    account: '账号编号',
+    install: '安装编号',
+    loading: '正在读取…',
+    unavailable: '联网后显示',
+    note: '编号不含姓名或联系方式。联系我们时，可以长按复制后附上。',
+  },
+  deletion: {
+    row: '删除账号和服务器数据',
+    title: '删除账号和服务器数据？',
+    message: '删除后无法找回。应用会换用新的匿名账号，并撤回你对 AI 练习的同意。',
+    removed: '匿名账号，以及服务器上的对话、举报和练习次数记录',
+    kept: '这台手机上的学习进度、练习记录和今天已用的次数。进行中的对话会结束并计分',
+    billingTitle: '订阅不会因此取消',
+    billingMessage: '如果你有订阅，它会转到新账号并继续扣费。要停止扣费，请到应用商店取消。',
+    confirm: '确认删除',
+    deleting: '正在删除',
+    retry: '再试一次',
+    close: '关闭',
+    done: '账号和服务器数据已删除',
+    failures: {
+      'not-sent': { title: '需要网络', message: '删除请求没有发出，请联网后再试。' },
+      unconfirmed: {
+        title: '没能确认删除结果',
+        message: '数据可能还在服务器上，请再试一次。重复删除不会有影响。',
+      },
+    },
+  },
+} as const;
+
+export const ABOUT_STRINGS = {
+  appName: '旅橘日语',
+  version: (version: string) => `版本 ${version}`,
+  tagline: '把去日本要说的话，先练一遍',
+  aiTitle: 'AI 也会出错',
+  aiMessage:
+    '场景、例句和讲解由 AI 模型编写，练习中的回复、评分和纠错由 AI 即时生成，都可能有错。入境、就医等要紧事，请以官方说明为准。',
+  licenses: '开源许可',
+  operator: (name: string) => `由 ${name} 运营`,
+} as const;
