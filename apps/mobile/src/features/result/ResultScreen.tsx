@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { EmptyState, IconButton, Screen, ScreenHeader, SPACING } from '@tabimikan/ui';
+import { IconButton, Screen, ScreenHeader, SPACING } from '@tabimikan/ui';
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { EmptyPage } from '../../components/EmptyPage';
 import { GrowthCelebration } from '../../components/GrowthCelebration';
 import type { ScreenProps } from '../../platform/routes';
 import { useGrowthCelebration } from '../../state/progress/useGrowthCelebration';
@@ -33,7 +34,12 @@ function ResultContent(props: ScreenProps<'Result'>): ReactElement {
     return (
       <>
         <ScreenHeader onClose={closeScreen} />
-        <EmptyState title={RESULT_STRINGS.unavailableTitle} body={RESULT_STRINGS.unavailableBody} />
+        <EmptyPage
+          pose="offline"
+          title={RESULT_STRINGS.unavailableTitle}
+          body={RESULT_STRINGS.unavailableBody}
+          action={{ label: RESULT_STRINGS.unavailableAction, onPress: closeScreen }}
+        />
       </>
     );
   }

@@ -31,6 +31,11 @@ export function ContinueCard({ suggestions, onOpen }: ContinueCardProps): ReactE
     <Card hasPadding={false}>
       {main && (
         <PressableSurface
+          aria-label={[
+            HOME_STRINGS.suggestions[main.kind],
+            main.subScene.titleZh,
+            HOME_STRINGS.formatLevel(main.level),
+          ].join('，')}
           pressedColor="surfacePressed"
           onPress={() => onOpen(main.subScene.id)}
           style={styles.row}

@@ -57,13 +57,13 @@ const useStyles = createStyles((colors) => ({
   mascot: { alignSelf: 'center', marginBottom: SPACING.xxs },
   bubble: {
     backgroundColor: colors.surface,
-    borderBottomRightRadius: SPACING.xs,
+    borderBottomLeftRadius: SPACING.xs,
     borderRadius: RADIUS.button,
-    left: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
     pointerEvents: 'none',
     position: 'absolute',
-    top: SPACING.lg,
+    right: SPACING.md,
+    top: SPACING.md,
   },
 }));

@@ -1,5 +1,5 @@
 import { BottomBar, ButtonGroup, type ButtonAction } from '@tabimikan/ui';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
 import type { ReactElement } from 'react';
 import { RESULT_STRINGS } from '../result.strings';
 import type { ResultState } from '../useResult';
@@ -9,7 +9,7 @@ type ResultActionsProps = Pick<
   'isRetryLocked' | 'onRetry' | 'onNext' | 'onOpenLevels'
 >;
 
-const LOCKED_RETRY_PROPS = { icon: LockSimpleIcon, 'aria-label': RESULT_STRINGS.retryLocked };
+const LOCKED_RETRY_PROPS = { icon: LockIcon, 'aria-label': RESULT_STRINGS.retryLocked };
 
 export function ResultActions({
   isRetryLocked,

@@ -80,7 +80,7 @@ function listStats({ result, taskCount }: EndedSession): Stat[] {
     {
       label: RESULT_STRINGS.quality,
       value: roundQuality(result.quality),
-      suffix: `/ ${MAX_QUALITY}`,
+      suffix: `/\u00A0${MAX_QUALITY}`,
     },
     {
       label: RESULT_STRINGS.points,
