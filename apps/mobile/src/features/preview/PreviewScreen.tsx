@@ -37,8 +37,17 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
   const celebration = useGrowthCelebration();
   // The first render holds one screenful. React renders the rest in the background.
   const isFullyRendered = useDeferredValue(true, false);
-  const sections = buildDialogueSections(subScene);
   const isPlaying = playingIndex !== null;
+  const dialogueCards = buildDialogueSections(subScene).map((section, index, sections) => (
+    <DialogueCard
+      key={index}
+      subScene={subScene}
+      section={section}
+      isLast={index === sections.length - 1}
+      playingIndex={playingIndex}
+      onLinePlay={scrollToLine}
+    />
+  ));
 
   return (
     <Screen>
@@ -69,22 +78,18 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
         >
           <SituationCard descriptionZh={subScene.descriptionZh} />
-          {sections
-            .slice(0, isFullyRendered ? undefined : INITIAL_SECTION_COUNT)
-            .map((section, index) => (
-              <DialogueCard
-                key={index}
-                subScene={subScene}
-                section={section}
-                isLast={index === sections.length - 1}
-                playingIndex={playingIndex}
-                onLinePlay={scrollToLine}
-              />
-            ))}
+          {dialogueCards.slice(0, INITIAL_SECTION_COUNT)}
           {isFullyRendered && (
             <>
-              <StudyNotes subScene={subScene} />
-              <CompletionCard status={status} onLayout={reading.onEndMarkerLayout} />
+              <View
+                testID="preview-remainder"
+                onLayout={reading.onRemainderLayout}
+                style={styles.remainder}
+              >
+                {dialogueCards.slice(INITIAL_SECTION_COUNT)}
+                <StudyNotes subScene={subScene} />
+                <CompletionCard status={status} />
+              </View>
               {/* A screen reader can reach these actions without a scroll event. */}
               <PreviewActions
                 onPractice={() => {
@@ -112,4 +117,5 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap },
+  remainder: { gap: SPACING.gap },
 });

@@ -5,7 +5,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 interface ScrollMetrics {
   offsetY: number;
   viewportHeight: number;
-  /** The bottom edge of the end marker; null until that is laid out. */
+  /** The bottom edge of the text; null until all of it is laid out. */
   endY: number | null;
 }
 
@@ -14,11 +14,11 @@ interface ReadingProgress {
   fraction: SharedValue<number>;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   onViewportLayout: (event: LayoutChangeEvent) => void;
-  /** For a direct child of the scroll content that follows all of the text. */
-  onEndMarkerLayout: (event: LayoutChangeEvent) => void;
+  /** For the direct child of the scroll content that holds the last of the text. */
+  onRemainderLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** Calls `onEndReached` whenever the end marker is in view, whether or not that took a scroll. */
+/** Calls `onEndReached` whenever the end of the text is in view, whether or not that took a scroll. */
 export function useReadingProgress(onEndReached: () => void): ReadingProgress {
   const fraction = useSharedValue(0);
   const metricsRef = useRef<ScrollMetrics>({ offsetY: 0, viewportHeight: 0, endY: null });
@@ -38,7 +38,7 @@ export function useReadingProgress(onEndReached: () => void): ReadingProgress {
     onScroll: ({ nativeEvent }) => updateMetrics({ offsetY: nativeEvent.contentOffset.y }),
     onViewportLayout: ({ nativeEvent }) =>
       updateMetrics({ viewportHeight: nativeEvent.layout.height }),
-    onEndMarkerLayout: ({ nativeEvent: { layout } }) =>
+    onRemainderLayout: ({ nativeEvent: { layout } }) =>
       updateMetrics({ endY: layout.y + layout.height }),
   };
 }

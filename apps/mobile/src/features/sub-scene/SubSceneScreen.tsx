@@ -36,57 +36,57 @@ function SubSceneContent({ navigation, route }: ScreenProps<'SubScene'>): ReactE
   }
 
   return (
-    <BannerLayout
-      level={level}
-      title={subScene.titleZh}
-      onBack={navigation.goBack}
-      footer={
-        <>
+    <>
+      <BannerLayout
+        level={level}
+        title={subScene.titleZh}
+        onBack={navigation.goBack}
+        footer={
           <PracticeBar
             isResumable={start.isResumable}
             isStarting={start.isStarting}
             onPreview={openPreview}
             onPractice={start.onPractice}
           />
-          <ConsentSheet
-            isOpen={start.isConsentOpen}
-            onAccept={start.onConsent}
-            onDecline={start.onDismiss}
-            onOpenPrivacy={() => navigation.navigate('LegalDocument', { documentId: 'privacy' })}
-          />
-          <ReplacementDialog
-            titleZh={start.replacedTitleZh}
-            onResume={start.onResume}
-            onConfirm={start.onConfirmReplacement}
-            onCancel={start.onDismiss}
-          />
-          <StartFailureSheet
-            failure={start.failure}
-            onRetry={start.onRetry}
-            onClose={start.onDismiss}
-            onPreview={() => {
-              start.onDismiss();
-              openPreview();
-            }}
-          />
-        </>
-      }
-    >
-      <View>
-        <AppText variant="caption" weight="bold" color="brandText">
-          {SUB_SCENE_STRINGS.formatPosition(level.titleZh, subScene.order)}
-        </AppText>
-        <View style={styles.titleRow}>
-          <AppText role="heading" variant="display" style={styles.title}>
-            {subScene.titleZh}
+        }
+      >
+        <View>
+          <AppText variant="caption" weight="bold" color="brandText">
+            {SUB_SCENE_STRINGS.formatPosition(level.titleZh, subScene.order)}
           </AppText>
-          {subScene.isEssential && <Badge label={SUB_SCENE_LABELS.essential} tone="brand" />}
+          <View style={styles.titleRow}>
+            <AppText role="heading" variant="display" style={styles.title}>
+              {subScene.titleZh}
+            </AppText>
+            {subScene.isEssential && <Badge label={SUB_SCENE_LABELS.essential} tone="brand" />}
+          </View>
+          <AppText color="textSecondary">{subScene.summaryZh}</AppText>
         </View>
-        <AppText color="textSecondary">{subScene.summaryZh}</AppText>
-      </View>
-      <RoleCard subScene={subScene} bestScore={bestScore} />
-      <TaskCard tasks={subScene.tasks} />
-    </BannerLayout>
+        <RoleCard subScene={subScene} bestScore={bestScore} />
+        <TaskCard tasks={subScene.tasks} />
+      </BannerLayout>
+      <ConsentSheet
+        isOpen={start.isConsentOpen}
+        onAccept={start.onConsent}
+        onDecline={start.onDismiss}
+        onOpenPrivacy={() => navigation.navigate('LegalDocument', { documentId: 'privacy' })}
+      />
+      <ReplacementDialog
+        titleZh={start.replacedTitleZh}
+        onResume={start.onResume}
+        onConfirm={start.onConfirmReplacement}
+        onCancel={start.onDismiss}
+      />
+      <StartFailureSheet
+        failure={start.failure}
+        onRetry={start.onRetry}
+        onClose={start.onDismiss}
+        onPreview={() => {
+          start.onDismiss();
+          openPreview();
+        }}
+      />
+    </>
   );
 }
 

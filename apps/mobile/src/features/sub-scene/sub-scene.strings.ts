@@ -15,7 +15,7 @@ export const SUB_SCENE_STRINGS = {
   },
   consent: {
     title: '和 AI 对话之前',
-    formatMessage: (providerName: string) => `对话由 ${providerName} 提供的 AI 模型生成。`,
+    formatMessage: (providerName: string) => `对话由“${providerName}”提供的 AI 模型生成。`,
     sentData: '你在对话里发送的文字会交给它处理，用来生成回复、评分和纠错。',
     withheldData: '不会附带你的身份或购买记录。请不要输入真实的证件号、卡号等个人信息。',
     accuracy: 'AI 偶尔会出错，遇到不妥的回复可以举报。',
@@ -41,7 +41,7 @@ export const SUB_SCENE_STRINGS = {
     unreachable: { title: '暂时连不上服务器', message: '请稍后再试，免费次数没有扣除。' },
     'rolling-limit': {
       title: '先休息一下吧',
-      message: '最近 24 小时开始的练习太多了，请晚些再来。这次没有扣除免费次数。',
+      message: '最近 24 小时开始的练习太多了，请晚些再来。\n免费次数没有扣除。',
     },
     'rate-limit': { title: '操作有点快', message: '等一分钟再试，免费次数没有扣除。' },
     'unknown-sub-scene': {

@@ -133,6 +133,11 @@ export const BROWSE_STATES: GalleryState[] = [
   buildStartFailureState('unknown-sub-scene'),
   { id: 'preview-top', route: PREVIEW },
   { id: 'preview-romaji', route: PREVIEW, seedData: seedRomaji },
+  {
+    id: 'preview-long-lines',
+    route: { name: 'Preview', params: { subSceneId: 'entertainment-karaoke' } },
+    seedData: seedRomaji,
+  },
   { id: 'preview-playing', route: PREVIEW, steps: [{ kind: 'tap', label: '播放整段对话' }] },
   { id: 'preview-end-first-time', route: PREVIEW, steps: READ_TO_END },
   {

@@ -2,22 +2,17 @@ import { PREVIEW_POINTS } from '@tabimikan/core';
 import { AppText, Callout, RADIUS, SPACING, TONES } from '@tabimikan/ui';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PREVIEW_STRINGS } from '../preview.strings';
 import type { CompletionStatus } from '../usePreviewCompletion';
 
-interface CompletionCardProps extends Pick<ViewProps, 'onLayout'> {
-  status: CompletionStatus;
-}
-
-export function CompletionCard({ status, onLayout }: CompletionCardProps): ReactElement {
+export function CompletionCard({ status }: { status: CompletionStatus }): ReactElement {
   const tone = status === 'unread' ? 'neutral' : 'success';
   const isRepeated = status === 'repeated';
   return (
     <Callout
       accessible
       testID="preview-completion"
-      onLayout={onLayout}
       tone={tone}
       icon={SealCheckIcon}
       title={PREVIEW_STRINGS.completion[status]}

@@ -1,7 +1,7 @@
 import { AppText, BottomBar, type ButtonAction, ButtonGroup } from '@tabimikan/ui';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactElement } from 'react';
 import { usePracticeAccess, type PracticeAccess } from '../../../state/allowance/usePracticeAccess';
 import { SUB_SCENE_STRINGS } from '../sub-scene.strings';
@@ -27,7 +27,7 @@ export function PracticeBar({
     if (access.kind !== 'locked') return { label: SUB_SCENE_STRINGS.start, icon: ChatsCircleIcon };
     return {
       label: SUB_SCENE_STRINGS.start,
-      icon: LockSimpleIcon,
+      icon: LockKeyIcon,
       badge: SUB_SCENE_STRINGS.lockBadge,
     };
   }
