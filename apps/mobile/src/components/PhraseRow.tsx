@@ -1,10 +1,25 @@
 import type { JapaneseLine } from '@tabimikan/core';
-import { AppText, JapaneseText, PressableSurface, RADIUS, SPACING } from '@tabimikan/ui';
+import {
+  AppText,
+  JapaneseText,
+  PressableSurface,
+  RADIUS,
+  selectStyles,
+  SPACING,
+} from '@tabimikan/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { BookmarkButton, type BookmarkButtonProps } from './BookmarkButton';
 import { PHRASE_STRINGS } from './phrase.strings';
 import { SpeakButton } from './speech/SpeakButton';
+
+const MIN_WIDTH_FOR_ACTION_ROW = 350;
 
 interface PhraseRowProps {
   line: JapaneseLine;
@@ -27,29 +42,28 @@ export function PhraseRow({
   children,
   style,
 }: PhraseRowProps): ReactElement {
-  const content = (
-    <>
-      <JapaneseText ja={line.ja} kana={line.kana} showRomaji={showRomaji} />
-      <AppText color="textSecondary">{line.zh}</AppText>
-      {children}
-    </>
-  );
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ACTION_ROW;
 
   return (
     <View style={[styles.row, style]}>
-      {onDisplay ? (
-        <PressableSurface
-          aria-label={PHRASE_STRINGS.getDisplayLabel(line.zh)}
-          pressedColor="surfacePressed"
-          onPress={onDisplay}
-          style={styles.text}
-        >
-          {content}
-        </PressableSurface>
-      ) : (
-        <View style={styles.text}>{content}</View>
-      )}
-      <View style={styles.actions}>
+      <View style={styles.main}>
+        {/* A sibling of the text, because a button hides its children from screen readers. */}
+        {onDisplay && (
+          <PressableSurface
+            aria-label={PHRASE_STRINGS.getDisplayLabel(line.zh)}
+            pressedColor="surfacePressed"
+            onPress={onDisplay}
+            style={styles.displayTarget}
+          />
+        )}
+        <View style={selectStyles(styles, 'text', { passThrough: onDisplay !== undefined })}>
+          <JapaneseText ja={line.ja} kana={line.kana} showRomaji={showRomaji} />
+          <AppText color="textSecondary">{line.zh}</AppText>
+          {children}
+        </View>
+      </View>
+      <View style={selectStyles(styles, 'actions', { stacked: isNarrow })}>
         <BookmarkButton {...bookmark} />
         <SpeakButton line={line} />
       </View>
@@ -59,6 +73,17 @@ export function PhraseRow({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
-  text: { borderRadius: RADIUS.badge, flex: 1, gap: SPACING.xxs },
+  main: { flex: 1 },
+  displayTarget: {
+    borderRadius: RADIUS.control,
+    bottom: -SPACING.sm,
+    left: -SPACING.sm,
+    position: 'absolute',
+    right: 0,
+    top: -SPACING.sm,
+  },
+  text: { gap: SPACING.xxs },
+  passThrough: { pointerEvents: 'none' },
   actions: { flexDirection: 'row', marginRight: -SPACING.xs },
+  stacked: { flexDirection: 'column-reverse' },
 });

@@ -14,7 +14,7 @@ export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
     steps: {
       ios: [
         '打开“设置”，进入“辅助功能”',
-        '点“朗读内容”（或“阅读与朗读”），再点“声音”',
+        '在“朗读内容”或“阅读与朗读”里点“声音”',
         '选“日语”，下载任意一个声音',
       ],
       android: [

@@ -1,0 +1,39 @@
+import { toSoundKey, type Phrase, type SubScene } from '@tabimikan/core';
+import { isLearnerPhrase, listPhrases, removeDuplicates } from './phrases.rules';
+import { toTextKey, type SearchEntry } from './search.rules';
+
+/** Small enough that one batch takes a fraction of a frame without a JIT compiler. */
+const BATCH_SIZE = 20;
+
+type TitledPhrase = Phrase & Pick<SubScene, 'titleZh'>;
+
+function comparePhrases(first: Phrase, second: Phrase): number {
+  const speakerOrder = Number(isLearnerPhrase(second)) - Number(isLearnerPhrase(first));
+  return speakerOrder || first.ja.length - second.ja.length;
+}
+
+function createEntry({ titleZh, ...phrase }: TitledPhrase): SearchEntry {
+  const wordKeys = phrase.kana.split(/[\s、。！？]+/).map(toSoundKey);
+  return {
+    phrase,
+    chineseKey: toTextKey(phrase.zh),
+    japaneseKey: toTextKey(phrase.ja),
+    titleKey: toTextKey(titleZh),
+    soundKey: toSoundKey(phrase.kana),
+    wordSuffixKeys: wordKeys.map((_, wordIndex) => wordKeys.slice(wordIndex).join('')),
+  };
+}
+
+/** Yields to the event loop between batches. Entries are sorted: learner first, then shortest. */
+export async function buildSearchIndex(subScenes: readonly SubScene[]): Promise<SearchEntry[]> {
+  const phrases = subScenes.flatMap((subScene) =>
+    listPhrases(subScene).map((phrase) => ({ ...phrase, titleZh: subScene.titleZh })),
+  );
+  const uniquePhrases = removeDuplicates(phrases.sort(comparePhrases));
+  const entries: SearchEntry[] = [];
+  for (let offset = 0; offset < uniquePhrases.length; offset += BATCH_SIZE) {
+    await new Promise((resolve) => setTimeout(resolve));
+    entries.push(...uniquePhrases.slice(offset, offset + BATCH_SIZE).map(createEntry));
+  }
+  return entries;
+}
