@@ -1,7 +1,7 @@
 import { findChangedRanges, type Correction } from '@tabimikan/core';
-import { AppText, Badge, Card, JapaneseText, SPACING, type ColorRole } from '@tabimikan/ui';
+import { AppText, Badge, Card, JapaneseText, SPACING } from '@tabimikan/ui';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CORRECTION_STRINGS } from './correction.strings';
 import { SpeakButton } from './speech/SpeakButton';
 
@@ -11,7 +11,7 @@ interface CorrectionCardProps {
   showRomaji: boolean;
   /** Replaces 你说的, for a line that the learner did not say. */
   originalLabel?: string;
-  color?: ColorRole;
+  style?: StyleProp<ViewStyle>;
   /** Shown under the note. */
   children?: ReactNode;
 }
@@ -21,7 +21,7 @@ export function CorrectionCard({
   correction,
   showRomaji,
   originalLabel = CORRECTION_STRINGS.originalLabel,
-  color,
+  style,
   children,
 }: CorrectionCardProps): ReactElement {
   const { better, betterKana, noteZh } = correction;
@@ -29,7 +29,7 @@ export function CorrectionCard({
   const changedRanges = findChangedRanges(original, better);
 
   return (
-    <Card color={color} style={styles.card}>
+    <Card style={[styles.card, style]}>
       <View style={styles.row}>
         <Badge label={originalLabel} />
         <JapaneseText

@@ -78,7 +78,7 @@ export const PRACTICE_STRINGS = {
   correction: { title: '这样说更好', close: '知道了' },
   report: {
     title: '这条回复有什么问题？',
-    message: '选一项，就会把这条回复发给我们核查。',
+    message: '选一项，这一轮对话就会发给我们核查。',
     reasons: {
       offensive: '内容冒犯或不适宜',
       'incorrect-japanese': '日语有错误',
@@ -100,7 +100,7 @@ export const PRACTICE_STRINGS = {
   endDialog: {
     title: '现在结束对话？',
     message: (unmetTaskCount: number) =>
-      `还有 ${unmetTaskCount} 个任务没完成，会按目前的表现打分。`,
+      `还有 ${unmetTaskCount} 个任务没完成。\n现在结束，会按目前的表现打分。`,
     noTurnMessage: '你还没说完一轮，现在结束没有成绩，也没有成长值。',
     endWithoutScore: '仍然结束',
   },

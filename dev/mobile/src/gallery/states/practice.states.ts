@@ -86,7 +86,7 @@ export const PRACTICE_STATES: GalleryState[] = [
   buildState('listening-mode', { settings: { isListeningMode: true } }),
   buildState('dictation', { steps: tapButtons('语音输入') }),
   buildState('microphone-denied', {
-    devSettings: { microphoneMode: 'permission-denied' },
+    devSettings: { microphone: 'denied' },
     steps: tapButtons('语音输入'),
   }),
   buildState('report', { steps: tapButtons('举报这条回复') }),

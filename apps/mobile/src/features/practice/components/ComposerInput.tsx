@@ -6,6 +6,7 @@ import { PRACTICE_STRINGS } from '../practice.strings';
 const LABEL = PRACTICE_STRINGS.composer.label;
 const MAX_VISIBLE_LINE_COUNT = 4;
 const MAX_FONT_SCALE = 1.6;
+const VERTICAL_PADDING = 11;
 
 interface ComposerInputProps extends Pick<
   TextInputProps,
@@ -66,17 +67,19 @@ export function ComposerInput({
 }
 
 const useStyles = createStyles((colors) => ({
-  container: { flex: 1, paddingVertical: 11 },
+  container: { flex: 1, paddingVertical: VERTICAL_PADDING },
   text: { fontSize: 16, lineHeight: 22 },
   input: {
     color: colors.textPrimary,
     fontFamily: FONT_FAMILY.japanese,
     includeFontPadding: false,
-    inset: 0,
+    bottom: VERTICAL_PADDING,
+    left: 0,
+    right: 0,
+    top: VERTICAL_PADDING,
     outlineStyle: 'solid',
     outlineWidth: 0,
-    paddingHorizontal: 0,
-    paddingVertical: 11,
+    padding: 0,
     position: 'absolute',
     textAlignVertical: 'top',
   },

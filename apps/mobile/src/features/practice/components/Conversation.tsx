@@ -12,7 +12,7 @@ import { Composer } from './Composer';
 import { CorrectionSheet } from './CorrectionSheet';
 import { ExitDialogs } from './ExitDialogs';
 import { ExpiredDialog } from './ExpiredDialog';
-import { HintCard } from './HintCard';
+import { TaskHint } from './TaskHint';
 import { MessageList } from './MessageList';
 import { PendingTurn } from './PendingTurn';
 import { PracticeHeader } from './PracticeHeader';
@@ -54,7 +54,7 @@ export function Conversation(props: ConversationOptions): ReactElement {
     return (
       <BottomBar style={styles.composerBar}>
         {hintTask !== null && (
-          <HintCard
+          <TaskHint
             subScene={subScene}
             task={hintTask}
             onFill={conversation.fillComposer}

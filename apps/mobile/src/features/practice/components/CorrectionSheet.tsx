@@ -1,5 +1,5 @@
 import type { Correction } from '@tabimikan/core';
-import { Sheet } from '@tabimikan/ui';
+import { createStyles, Sheet } from '@tabimikan/ui';
 import type { ReactElement } from 'react';
 import { CorrectionCard } from '../../../components/CorrectionCard';
 import { useSetting } from '../../../state/settings/useSetting';
@@ -14,6 +14,7 @@ interface CorrectionSheetProps {
 }
 
 export function CorrectionSheet({ correction, onClose }: CorrectionSheetProps): ReactElement {
+  const styles = useStyles();
   const showRomaji = useSetting('showRomaji');
   return (
     <Sheet
@@ -23,8 +24,12 @@ export function CorrectionSheet({ correction, onClose }: CorrectionSheetProps): 
       actions={[{ label: STRINGS.close, onPress: onClose }]}
     >
       {correction && (
-        <CorrectionCard correction={correction} showRomaji={showRomaji} color="background" />
+        <CorrectionCard correction={correction} showRomaji={showRomaji} style={styles.card} />
       )}
     </Sheet>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  card: { borderColor: colors.border, borderWidth: 1 },
+}));

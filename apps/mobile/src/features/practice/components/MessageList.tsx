@@ -39,6 +39,7 @@ export function MessageList({
   return (
     <ScrollView
       {...scrollProps}
+      testID="message-list"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       style={styles.list}

@@ -77,7 +77,9 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
+    boxShadow: `0 1px 0 ${colors.border}`,
     paddingBottom: SPACING.xs,
+    zIndex: 1,
   },
   row: {
     alignItems: 'center',

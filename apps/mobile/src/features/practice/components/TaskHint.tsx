@@ -9,7 +9,7 @@ import { Suggestion } from './Suggestion';
 
 const STRINGS = PRACTICE_STRINGS.hint;
 
-interface HintCardProps {
+interface TaskHintProps {
   subScene: SubScene;
   task: Task;
   onFill(text: string): void;
@@ -17,7 +17,7 @@ interface HintCardProps {
 }
 
 /** The preview's replies for `task`, one at a time. It scrolls when the screen is too short. */
-export function HintCard({ subScene, task, onFill, onClose }: HintCardProps): ReactElement {
+export function TaskHint({ subScene, task, onFill, onClose }: TaskHintProps): ReactElement {
   const styles = useStyles();
   const [replyIndex, setReplyIndex] = useState(0);
   const replies = getSuggestedReplies(subScene, task.id);
