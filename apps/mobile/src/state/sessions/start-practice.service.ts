@@ -21,6 +21,10 @@ interface StartPracticeDependencies {
   refreshEntitlement(): Promise<void>;
 }
 
+function hasActiveEntitlement(store: Stores['entitlement']): boolean {
+  return store.getState().entitlement?.active === true;
+}
+
 /** Returns the outcome of a start that the device refuses itself, or null if the server decides. */
 export async function checkStartPreconditions(
   { clock, network }: Pick<Services, 'clock' | 'network'>,
@@ -28,7 +32,7 @@ export async function checkStartPreconditions(
 ): Promise<StartOutcome | null> {
   if (!(await network.isOnline())) return { kind: 'failed', reason: 'offline' };
   // Past the 7 days of trust the server decides, so that a renewed subscriber is not locked out.
-  if (entitlement.getState().entitlement?.active === true) return null;
+  if (hasActiveEntitlement(entitlement)) return null;
   const freeSessionCount = getFreeSessionCount(allowance.getState(), getLocalDate(clock.now()));
   return freeSessionCount === 0 ? { kind: 'locked' } : null;
 }
@@ -39,10 +43,6 @@ export function createStartPractice(
   { leavePractice, refreshEntitlement }: StartPracticeDependencies,
 ): StartPractice {
   let pendingStart: { subSceneId: string; outcome: Promise<StartOutcome> } | null = null;
-
-  function hasActiveEntitlement(): boolean {
-    return entitlement.getState().entitlement?.active === true;
-  }
 
   async function requestSession(subScene: SubScene): Promise<StartOutcome> {
     const sessionId = createUuid();
@@ -95,13 +95,13 @@ export function createStartPractice(
     const refusal = await checkStartPreconditions({ clock, network }, { allowance, entitlement });
     if (refusal !== null) return refusal;
 
-    const wasSubscriber = entitlement.getState().entitlement?.active === true;
+    const wasSubscriber = hasActiveEntitlement(entitlement);
     const outcome = await requestSession(subScene);
-    const isTreatedAsFree = outcome.kind === 'locked' || !hasActiveEntitlement();
+    const isTreatedAsFree = outcome.kind === 'locked' || !hasActiveEntitlement(entitlement);
     if (!wasSubscriber || !isTreatedAsFree) return outcome;
     // The server may not know this uid's purchase yet: send it the device's receipts.
     await refreshEntitlement();
-    const shouldRetry = outcome.kind === 'locked' && hasActiveEntitlement();
+    const shouldRetry = outcome.kind === 'locked' && hasActiveEntitlement(entitlement);
     return shouldRetry ? requestSession(subScene) : outcome;
   }
 
