@@ -17,7 +17,7 @@ export const PAYWALL_STRINGS = {
   monthlyEquivalent: (price: string) => `约 ${price} / 月`,
   periodPrice: (period: string, price: string) => `每${period} ${price}`,
   renewalSummary: (periodPrice: string) => `${periodPrice}，自动续订，可随时在应用商店取消`,
-  renewalTerms: '费用从你的应用商店账号扣除。不想续订，请至少在到期前 24 小时取消。',
+  renewalTerms: '由应用商店扣款。不续订请在到期前至少 24 小时取消',
   loadingPlans: '正在获取价格',
   plansUnavailable: { title: '连不上应用商店', message: '暂时看不到价格，请检查网络后再试。' },
   reloadPlans: '重新加载',
@@ -28,17 +28,17 @@ export const PAYWALL_STRINGS = {
   terms: '使用条款',
   privacy: '隐私政策',
   purchaseErrors: {
-    'store-unreachable': '连不上应用商店，购买没有完成，请稍后再试',
-    'server-unreachable': '暂时连不上服务器，没有扣款。请检查网络后再试',
+    'store-unreachable': '连不上应用商店，购买没有完成，请重试',
+    'server-unreachable': '连不上服务器，没有扣款，请稍后再试',
   },
   statuses: {
     pending: {
       title: '等待付款确认',
-      body: '应用商店还在等这笔付款获得批准。确认后会自动开通，不用再买一次。',
+      body: '应用商店还在等这笔付款获得批准。\n确认后会自动开通，不用再买一次。',
     },
     unverified: {
       title: '已付款，正在确认',
-      body: '暂时没能确认这笔订单。联网后再打开应用就会自动开通，不会重复扣款。',
+      body: '暂时没能确认这笔订单，不会重复扣款。\n联网后再打开应用，就会自动开通。',
     },
     activated: { title: '无限练习已开通', body: '从现在起，想练几遍就练几遍。' },
     subscribed: { title: '你已开通无限练习', body: '不用再次购买。订阅可以在“我的”页面管理。' },

@@ -21,7 +21,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   return (
     <DetailPage title={PROFILE_STRINGS.about} onBack={navigation.goBack}>
       <View style={styles.hero}>
-        <Image source={appIcon} style={styles.icon} />
+        <Image aria-hidden source={appIcon} style={styles.icon} />
         <AppText variant="title">{ABOUT_STRINGS.appName}</AppText>
         <AppText color="textSecondary" align="center">
           {ABOUT_STRINGS.tagline}

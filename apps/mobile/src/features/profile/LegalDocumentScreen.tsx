@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../platform/routes';
 import { useServices } from '../../platform/services.context';
 import { DetailPage } from './components/DetailPage';
-import { LEGAL_DOCUMENTS } from './legal.strings';
+import { LEGAL_DOCUMENTS, type Paragraph } from './legal.strings';
 
 export function LegalDocumentScreen({
   navigation,
@@ -23,14 +23,27 @@ export function LegalDocumentScreen({
           <AppText role="heading" variant="heading">
             {heading}
           </AppText>
-          {paragraphs.map((paragraph) => (
-            <AppText key={paragraph} selectable color="textSecondary">
-              {paragraph}
-            </AppText>
+          {paragraphs.map((paragraph, index) => (
+            <ParagraphText key={index} paragraph={paragraph} />
           ))}
         </Card>
       ))}
     </DetailPage>
+  );
+}
+
+function ParagraphText({ paragraph }: { paragraph: Paragraph }): ReactElement {
+  return (
+    <AppText selectable color="textSecondary">
+      {typeof paragraph === 'string' ? (
+        paragraph
+      ) : (
+        <>
+          <AppText weight="bold" color="textPrimary">{`${paragraph.term}\n`}</AppText>
+          <AppText>{paragraph.text}</AppText>
+        </>
+      )}
+    </AppText>
   );
 }
 

@@ -4,10 +4,12 @@ import type { Operator } from '../../platform/services';
 
 export type DocumentId = StackParamList['LegalDocument']['documentId'];
 
+export type Paragraph = string | { term: string; text: string };
+
 interface LegalDocument {
   title: string;
   getSummary(operator: Operator): string;
-  getSections(operator: Operator): { heading: string; paragraphs: string[] }[];
+  getSections(operator: Operator): { heading: string; paragraphs: Paragraph[] }[];
 }
 
 /** The retention periods restate SESSION_TTL_MS and REPORT_TTL_MS of apps/functions. */
@@ -26,20 +28,41 @@ const PRIVACY_POLICY: LegalDocument = {
     {
       heading: '服务器保存什么，存多久',
       paragraphs: [
-        '匿名账号：第一次联网时自动创建，只有一个随机编号，保留到你删除为止。',
-        '练习对话：你发送的文字、AI 的回复、纠错和成绩，从练习开始算起保留 7 天。',
-        '举报：被举报的那一轮对话和举报原因，保留 30 天，供我们检查。对话和举报到期后自动删除，通常在一天内完成。',
-        '练习次数：免费练习的编号和开始时间，以及最近发送消息的时间，用来计算次数和防止滥用。旧记录随着新的练习清理，其余保留到你删除账号为止。',
-        '订阅：方案、到期时间和应用商店的交易凭证，保留到你删除账号为止。我们看不到你的银行卡和商店账号。',
-        '运行日志：请求时间、IP 地址、设备和系统类型、场景和错误类型，用来排查故障，保留 30 天。日志里没有你发送的文字和购买凭证。',
+        { term: '匿名账号', text: '第一次联网时自动创建，只有一个随机编号，保留到你删除为止。' },
+        {
+          term: '练习对话',
+          text: '你发送的文字、AI 的回复、纠错和成绩，从练习开始算起保留 7 天。',
+        },
+        {
+          term: '举报',
+          text: '被举报的那一轮对话和举报原因，保留 30 天，供我们检查。对话和举报到期后自动删除，通常在一天内完成。',
+        },
+        {
+          term: '练习次数',
+          text: '免费练习的编号和开始时间，以及最近发送消息的时间，用来计算次数和防止滥用。旧记录随着新的练习清理，其余保留到你删除账号为止。',
+        },
+        {
+          term: '订阅',
+          text: '方案、到期时间和应用商店的交易凭证，保留到你删除账号为止。我们看不到你的银行卡和商店账号。',
+        },
+        {
+          term: '运行日志',
+          text: '请求时间、IP 地址、设备和系统类型、场景和错误类型，用来排查故障，保留 30 天。日志里没有你发送的文字和购买凭证。',
+        },
       ],
     },
     {
       heading: '谁会处理这些数据',
       paragraphs: [
-        `${aiProviderName}：经你同意后，我们把场景设定和这次练习的对话发给它，用来生成回复和点评，不附带你的匿名编号。它是否留存、存多久，以它的政策为准。请不要输入真实的护照号、住址等个人信息。`,
-        'Google Firebase：提供匿名账号、服务器和数据库。练习请求在日本东京处理，数据保存在中国大陆境外。Google 会为防止滥用记录 IP 地址，已删除的数据也要过一段时间才会从它的备份中清除。',
-        'App Store 或 Google Play：处理付款。我们向它查询你的订阅是否有效。',
+        {
+          term: aiProviderName,
+          text: '经你同意后，我们把场景设定和这次练习的对话发给它，用来生成回复和点评，不附带你的匿名编号。它是否留存、存多久，以它的政策为准。请不要输入真实的护照号、住址等个人信息。',
+        },
+        {
+          term: 'Google Firebase',
+          text: '提供匿名账号、服务器和数据库。练习请求在日本东京处理，数据保存在中国大陆境外。Google 会为防止滥用记录 IP 地址，已删除的数据也要过一段时间才会从它的备份中清除。',
+        },
+        { term: 'App Store 或 Google Play', text: '处理付款。我们向它查询你的订阅是否有效。' },
       ],
     },
     {

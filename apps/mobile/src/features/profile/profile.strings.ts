@@ -28,7 +28,7 @@ export const PROFILE_STRINGS = {
   showRomaji: '显示罗马字',
   readRepliesAloud: '自动朗读对方的话',
   listeningMode: '盲听模式',
-  listeningModeDetail: '先听对方说，点一下再看文字',
+  listeningModeDetail: '先听对方说，再点开看原文',
   history: '练习记录',
   restore: '恢复购买',
   privacy: '隐私与数据',
@@ -56,7 +56,7 @@ export const PRIVACY_STRINGS = {
     notGranted: '未同意',
     description: (providerName: string) =>
       `练习时，你发送的文字会交给 ${providerName} 生成回复和点评。`,
-    notGrantedNote: '下次开始练习前，会先征求你的同意。',
+    notGrantedNote: '下次练习前会先征求你的同意。',
     withdraw: '撤回同意',
     title: '撤回同意？',
     message: '进行中的对话会结束并照常计分。预习和复习不受影响，下次练习前会再问你一次。',

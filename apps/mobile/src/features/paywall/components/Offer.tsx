@@ -38,6 +38,13 @@ export function Offer({ isBuying, onBuy, onOpenDocument, onClose }: OfferProps):
         />
       </ScrollView>
       <BottomBar>
+        {plans.kind !== 'unavailable' && (
+          <AppText variant="label" color="textTertiary" align="center">
+            {product
+              ? PAYWALL_STRINGS.renewalSummary(formatPeriodPrice(product))
+              : PAYWALL_STRINGS.loadingPlans}
+          </AppText>
+        )}
         {plans.kind === 'unavailable' ? (
           <Button label={PAYWALL_STRINGS.reloadPlans} onPress={plans.reload} />
         ) : (
@@ -47,13 +54,6 @@ export function Offer({ isBuying, onBuy, onOpenDocument, onClose }: OfferProps):
             isDisabled={product === null || isRestoring}
             onPress={() => product && onBuy(product.productId)}
           />
-        )}
-        {plans.kind !== 'unavailable' && (
-          <AppText variant="label" color="textTertiary" align="center">
-            {product
-              ? PAYWALL_STRINGS.renewalSummary(formatPeriodPrice(product))
-              : PAYWALL_STRINGS.loadingPlans}
-          </AppText>
         )}
         <View style={styles.links}>
           <FooterLink
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    marginVertical: -SPACING.sm,
+    marginBottom: -SPACING.sm,
+    marginTop: -SPACING.xs,
   },
 });

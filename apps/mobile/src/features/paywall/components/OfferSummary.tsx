@@ -1,11 +1,12 @@
 import { POSE_IMAGES } from '@tabimikan/art';
-import { AppIcon, AppText, Card, createStyles, RADIUS, SPACING } from '@tabimikan/ui';
+import { AppText, Card, SPACING } from '@tabimikan/ui';
 import { Image } from 'expo-image';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { InfinityIcon } from 'phosphor-react-native/src/icons/Infinity';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CircleMarker } from '../../../components/CircleMarker';
 import { PAYWALL_STRINGS } from '../paywall.strings';
 
 const BENEFITS = [
@@ -23,13 +24,16 @@ interface OfferSummaryProps {
 }
 
 export function OfferSummary({ freeSessionCount, plans }: OfferSummaryProps): ReactElement {
-  const styles = useStyles();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 
   return (
     <>
       <View style={styles.hero}>
-        <Image source={POSE_IMAGES.travel} style={isCompact ? styles.smallPose : styles.pose} />
+        <Image
+          aria-hidden
+          source={POSE_IMAGES.travel}
+          style={isCompact ? styles.smallPose : styles.pose}
+        />
         <AppText role="heading" variant="display" align="center">
           {PAYWALL_STRINGS.title}
         </AppText>
@@ -43,9 +47,7 @@ export function OfferSummary({ freeSessionCount, plans }: OfferSummaryProps): Re
       <Card style={styles.benefits}>
         {BENEFITS.map(({ icon, label }) => (
           <View key={label} style={styles.benefit}>
-            <View style={styles.iconCircle}>
-              <AppIcon icon={icon} size={18} color="brandText" weight="bold" />
-            </View>
+            <CircleMarker content={icon} tone="brand" size={32} />
             <AppText style={styles.label}>{label}</AppText>
           </View>
         ))}
@@ -58,12 +60,11 @@ export function OfferSummary({ freeSessionCount, plans }: OfferSummaryProps): Re
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: SPACING.xxs },
   pose: { height: 164, width: 164 },
   smallPose: { height: 96, width: 96 },
   benefits: { gap: SPACING.md },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
-  iconCircle: { backgroundColor: colors.brandTint, borderRadius: RADIUS.full, padding: 6 },
   label: { flex: 1 },
-}));
+});

@@ -1,18 +1,17 @@
-import { POSE_IMAGES } from '@tabimikan/art';
-import { BottomBar, ButtonGroup, EmptyState, ScreenHeader, type ButtonAction } from '@tabimikan/ui';
-import { Image } from 'expo-image';
+import { BottomBar, Button, ScreenHeader, type ButtonAction } from '@tabimikan/ui';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { EmptyPage } from '../../../components/EmptyPage';
 import { Confetti } from '../../../components/mascot/Confetti';
 import { PAYWALL_STRINGS } from '../paywall.strings';
 import type { PurchaseStatus } from '../usePurchase';
 
-const STATUS_IMAGES: Record<PurchaseStatus, number> = {
-  pending: POSE_IMAGES.reading,
-  unverified: POSE_IMAGES.offline,
-  activated: POSE_IMAGES.cheer,
-  subscribed: POSE_IMAGES.travel,
-};
+const STATUS_POSES = {
+  pending: 'reading',
+  unverified: 'offline',
+  activated: 'cheer',
+  subscribed: 'travel',
+} as const;
 
 interface PurchaseNoticeProps {
   status: PurchaseStatus;
@@ -30,22 +29,11 @@ export function PurchaseNotice({ status, action, onClose }: PurchaseNoticeProps)
   return (
     <>
       <ScreenHeader onClose={onClose} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          illustration={<Image source={STATUS_IMAGES[status]} style={styles.pose} />}
-          title={title}
-          body={body}
-        />
-      </ScrollView>
+      <EmptyPage pose={STATUS_POSES[status]} title={title} body={body} />
       <BottomBar isTransparent>
-        <ButtonGroup actions={[action]} />
+        <Button {...action} />
       </BottomBar>
       {status === 'activated' && <Confetti />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  pose: { height: 200, width: 200 },
-});

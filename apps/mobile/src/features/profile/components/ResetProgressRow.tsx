@@ -33,7 +33,7 @@ export function ResetProgressRow(): ReactElement {
       <Dialog
         isOpen={isConfirming}
         onClose={closeDialog}
-        illustration={<Image source={STAGE_IMAGES[0]} style={styles.seed} />}
+        illustration={<Image aria-hidden source={STAGE_IMAGES[0]} style={styles.seed} />}
         title={STRINGS.title}
         message={STRINGS.message}
         actions={[

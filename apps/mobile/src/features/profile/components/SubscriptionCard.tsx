@@ -12,16 +12,16 @@ export function SubscriptionCard({ onSubscribe }: { onSubscribe: () => void }): 
 
   return (
     <LinearGradient colors={warmGradient} start={[0, 0]} end={[1, 0]} style={styles.card}>
-      <Image source={POSE_IMAGES.travel} style={styles.pose} />
-      <View style={styles.content}>
+      <View style={styles.summary}>
+        <Image aria-hidden source={POSE_IMAGES.travel} style={styles.pose} />
         <View accessible style={styles.labels}>
           <AppText variant="heading">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
             {detail}
           </AppText>
         </View>
-        <Button {...action} size="small" style={styles.action} />
       </View>
+      <Button {...action} size="small" style={styles.action} />
     </LinearGradient>
   );
 }
@@ -30,20 +30,21 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     borderRadius: RADIUS.card,
-    flexDirection: 'row',
-    gap: SPACING.xs,
-    padding: SPACING.md,
-    paddingLeft: SPACING.sm,
-  },
-  pose: { height: 76, width: 76 },
-  content: {
-    alignItems: 'center',
     columnGap: SPACING.xs,
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    padding: SPACING.md,
     rowGap: SPACING.sm,
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
-  action: { flexShrink: 1 },
+  // It takes all spare width, so the button grows only when it wraps onto a row of its own.
+  summary: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexGrow: 1000,
+    flexShrink: 1,
+    gap: SPACING.sm,
+  },
+  pose: { height: 72, marginLeft: -SPACING.xs, width: 72 },
+  labels: { flexShrink: 1 },
+  action: { flexGrow: 1 },
 });
