@@ -5,6 +5,7 @@ import { isMatchingAttempt } from './attempt.rules';
 function buildContent(original: string, better: string, betterKana: string | null): CardContent {
   return {
     kind: 'correction',
+    contextZh: '',
     original,
     transliteratedOriginal: null,
     better,

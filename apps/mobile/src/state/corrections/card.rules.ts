@@ -6,18 +6,20 @@ import {
   type SubScene,
   type Turn,
 } from '@tabimikan/core';
-import { getLocalDate } from '../allowance/allowance.rules';
 import type { ClosedSession } from '../sessions/session.schema';
 import type { CardContent, ReviewCard } from './card.schema';
+
+/** One past date: a new card is due in any time zone, and a backlog adds one key to the summary. */
+const NEW_CARD_DUE_DATE = '1970-01-01';
 
 export function getAnswer(content: CardContent): Pick<JapaneseLine, 'ja' | 'kana'> {
   return content.kind === 'hint' ? content.hint : { ja: content.better, kana: content.betterKana };
 }
 
-function listTurnContents(turn: Turn): CardContent[] {
+function listTurnContents(turn: Turn, contextZh: string): CardContent[] {
   const correction = getCorrection(turn);
   const contents: CardContent[] = [];
-  if (correction !== null) contents.push({ kind: 'correction', ...correction });
+  if (correction !== null) contents.push({ kind: 'correction', contextZh, ...correction });
   if (turn.inputLanguage === 'chinese' && turn.hint !== null) {
     contents.push({ kind: 'hint', source: 'learner', promptZh: turn.text, hint: turn.hint });
   }
@@ -38,13 +40,17 @@ export function createSessionCards(
   session: ClosedSession,
   subScene: SubScene | null,
 ): ReviewCard[] {
+  const { turns, openingMessage } = session;
+  const turnContents = turns.flatMap((turn, turnIndex) =>
+    listTurnContents(turn, turns[turnIndex - 1]?.replyZh ?? openingMessage.zh),
+  );
   const taskHints = subScene === null ? [] : listTaskHintContents(subScene, session.hintedTaskIds);
-  return [...session.turns.flatMap(listTurnContents), ...taskHints].map((content) => ({
+  return [...turnContents, ...taskHints].map((content) => ({
     id: toSoundKey(getAnswer(content).ja),
     subSceneId: session.subSceneId,
     titleZh: session.titleZh,
     addedAt: session.endedAt,
-    dueDate: getLocalDate(new Date(session.endedAt)),
+    dueDate: NEW_CARD_DUE_DATE,
     schedule: null,
     content,
   }));

@@ -5,6 +5,8 @@ import { z } from 'zod';
 const cardContentSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('correction'),
+    /** The meaning of the line that the learner was answering. */
+    contextZh: z.string(),
     original: z.string(),
     transliteratedOriginal: z.string().nullable(),
     better: z.string(),

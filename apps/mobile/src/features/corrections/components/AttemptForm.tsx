@@ -11,6 +11,7 @@ import {
   SPACING,
   TYPOGRAPHY,
   useColors,
+  type ButtonAction,
 } from '@tabimikan/ui';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
@@ -22,24 +23,31 @@ import { useAttempt } from '../useAttempt';
 interface AttemptFormProps {
   /** `attempt` is empty when the learner asks for the answer without trying. */
   onSubmit(attempt: string): void;
+  /** One row, which leaves room for the question above the keyboard. */
+  isCompact: boolean;
 }
 
-export function AttemptForm({ onSubmit }: AttemptFormProps): ReactElement {
+export function AttemptForm({ onSubmit, isCompact }: AttemptFormProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const attempt = useAttempt();
   const { input, hasText, isListening, interimTranscript } = attempt;
-  const submitAttempt = (): void => onSubmit(attempt.readText());
+  const submitAction: ButtonAction = {
+    label: hasText ? STRINGS.check : STRINGS.reveal,
+    variant: hasText ? 'primary' : 'secondary',
+    isDisabled: isListening,
+    onPress: () => onSubmit(attempt.readText()),
+  };
 
   return (
     <BottomBar>
-      {isListening && interimTranscript !== '' ? (
-        <AppText color="brandText" font="japanese">
-          {interimTranscript}
-        </AppText>
-      ) : (
-        <AppText variant="caption" color={isListening ? 'brandText' : 'textTertiary'}>
-          {isListening ? STRINGS.listening : STRINGS.attemptCaption}
+      {!isCompact && (
+        <AppText
+          variant="caption"
+          color={isListening ? 'brandText' : 'textTertiary'}
+          font={interimTranscript === '' ? 'chinese' : 'japanese'}
+        >
+          {isListening ? interimTranscript || STRINGS.listening : STRINGS.attemptCaption}
         </AppText>
       )}
       <View style={styles.row}>
@@ -48,7 +56,9 @@ export function AttemptForm({ onSubmit }: AttemptFormProps): ReactElement {
           aria-label={STRINGS.attemptLabel}
           defaultValue={input.defaultValue}
           onChangeText={attempt.changeText}
-          onSubmitEditing={hasText ? submitAttempt : undefined}
+          onSubmitEditing={hasText ? submitAction.onPress : undefined}
+          placeholder={STRINGS.attemptPlaceholder}
+          placeholderTextColor={colors.textTertiary}
           maxLength={MAX_LEARNER_TEXT_LENGTH}
           autoCapitalize="none"
           enterKeyHint="done"
@@ -62,13 +72,9 @@ export function AttemptForm({ onSubmit }: AttemptFormProps): ReactElement {
           variant={isListening ? 'brand' : 'tint'}
           onPress={isListening ? attempt.stopDictation : attempt.startDictation}
         />
+        {isCompact && <Button {...submitAction} label={STRINGS.check} size="small" />}
       </View>
-      <Button
-        label={hasText ? STRINGS.check : STRINGS.reveal}
-        variant={hasText ? 'primary' : 'secondary'}
-        isDisabled={isListening}
-        onPress={submitAttempt}
-      />
+      {!isCompact && <Button {...submitAction} />}
     </BottomBar>
   );
 }

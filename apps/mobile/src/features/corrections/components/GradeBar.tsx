@@ -33,7 +33,7 @@ export function GradeBar({ formatInterval, onGrade }: GradeBarProps): ReactEleme
               onPress={() => onGrade(grade)}
               style={styles.button}
             >
-              <AppText variant="heading" color={foreground} align="center">
+              <AppText weight="bold" color={foreground} align="center">
                 {STRINGS.grades[grade]}
               </AppText>
               <AppText variant="label" color={foreground} align="center">

@@ -37,9 +37,6 @@ export function ReviewAnswer({ content, attempt }: ReviewAnswerProps): ReactElem
           </AppText>
         </Callout>
       )}
-      <AppText role="heading" variant="heading">
-        {STRINGS.answerTitle}
-      </AppText>
       <CardDetails content={content} originalLabel={STRINGS.originalLabel} />
     </View>
   );

@@ -1,9 +1,12 @@
-import { FadeInView, SPACING } from '@tabimikan/ui';
+import { POSE_IMAGES } from '@tabimikan/art';
+import { AppText, FadeInView, SPACING } from '@tabimikan/ui';
+import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ReviewCard } from '../../../state/corrections/card.schema';
+import { REVIEW_STRINGS as STRINGS } from '../corrections.strings';
 import { AttemptForm } from './AttemptForm';
 import { GradeBar, type GradeBarProps } from './GradeBar';
 import { ReviewAnswer } from './ReviewAnswer';
@@ -15,7 +18,9 @@ interface ReviewStepProps extends GradeBarProps {
 
 /** One card: its question, then its answer. */
 export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactElement {
+  const { content, titleZh } = card;
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [submittedAttempt, setSubmittedAttempt] = useState<string | null>(null);
   const isRevealed = submittedAttempt !== null;
 
@@ -27,22 +32,35 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
       style={styles.container}
     >
       <ScrollView
-        key={String(isRevealed)}
+        key={isRevealed ? 'answer' : 'question'}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        {(isRevealed || !isKeyboardVisible) && (
+          <View style={styles.heading}>
+            <Image aria-hidden source={POSE_IMAGES.reading} style={styles.image} />
+            <View style={styles.container}>
+              <AppText variant="caption" color="textTertiary">
+                {titleZh}
+              </AppText>
+              <AppText role="heading" variant="title">
+                {isRevealed ? STRINGS.answerTitle : STRINGS.questions[content.kind]}
+              </AppText>
+            </View>
+          </View>
+        )}
         <FadeInView>
           {isRevealed ? (
-            <ReviewAnswer content={card.content} attempt={submittedAttempt} />
+            <ReviewAnswer content={content} attempt={submittedAttempt} />
           ) : (
-            <ReviewQuestion card={card} />
+            <ReviewQuestion content={content} />
           )}
         </FadeInView>
       </ScrollView>
       {isRevealed ? (
         <GradeBar {...gradeBarProps} />
       ) : (
-        <AttemptForm onSubmit={setSubmittedAttempt} />
+        <AttemptForm isCompact={isKeyboardVisible} onSubmit={setSubmittedAttempt} />
       )}
     </KeyboardAvoidingView>
   );
@@ -50,5 +68,7 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.lg },
+  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.lg },
+  heading: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm },
+  image: { height: 64, width: 64 },
 });

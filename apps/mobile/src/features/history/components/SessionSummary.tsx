@@ -20,7 +20,11 @@ export function SessionSummary({ session }: { session: ClosedSession }): ReactEl
           label: STRINGS.tasks,
           value: `${getTasksMet(session.turns).length}/${session.taskCount}`,
         },
-        { label: STRINGS.quality, value: Math.round(outcome.quality), suffix: `/ ${MAX_QUALITY}` },
+        {
+          label: STRINGS.quality,
+          value: Math.round(outcome.quality * 10) / 10,
+          suffix: `/ ${MAX_QUALITY}`,
+        },
       ]}
     />
   );
