@@ -64,4 +64,3 @@ export type ReviewCard = z.infer<typeof cardSchema>;
 export type CardEntry = z.infer<typeof cardEntrySchema>;
 export type CardKey = Pick<ReviewCard, 'subSceneId' | 'id'>;
 export type Summary = z.infer<typeof summarySchema>;
-export type CardGroup = Summary['groups'][number];
