@@ -12,7 +12,14 @@ import {
 } from '@tabimikan/ui';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  ScrollView,
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { GROWTH_STRINGS } from './growth.strings';
@@ -92,7 +99,10 @@ function CelebrationContent({
 }
 
 function RadialBackground(): ReactElement {
-  const [edgeColor, centerColor] = useColors().warmGradient;
+  const [firstColor, secondColor] = useColors().warmGradient;
+  // The lighter colour, which differs by scheme, glows behind the mascot.
+  const [centerColor, edgeColor] =
+    useColorScheme() === 'dark' ? [firstColor, secondColor] : [secondColor, firstColor];
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">

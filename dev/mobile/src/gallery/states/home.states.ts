@@ -2,6 +2,7 @@ import type { Runtime } from '@tabimikan/mobile/src/state/runtime';
 import type { GalleryState } from '../gallery-state';
 import {
   buildActiveSession,
+  buildEndedSession,
   buildEntitlement,
   buildTurn,
   CHECKOUT_ID,
@@ -40,6 +41,15 @@ export const HOME_STATES: GalleryState[] = [
     runtime.progress.recordVisit(CHECKOUT_ID);
     runtime.entitlement.saveEntitlement(buildEntitlement());
   }),
+  {
+    ...buildHomeState('shortcuts', (runtime) => {
+      runtime.corrections.addSession(buildEndedSession(), null);
+      runtime.progress.recordVisit(CHECKOUT_ID);
+      seedPractice(runtime, CHECKOUT_ID, 91);
+      seedUsedSessions(runtime, 3);
+    }),
+    steps: [{ kind: 'scroll-to-end' }],
+  },
   {
     ...buildHomeState('mascot-phrase', (runtime) => seedPoints(runtime, 300)),
     steps: [
