@@ -36,7 +36,7 @@ export const PROFILE_STRINGS = {
   reset: {
     row: '重置学习进度',
     title: '重置学习进度？',
-    message: '小橘会变回种子，重置后无法找回。',
+    message: '小橘会变回种子，无法撤销。',
     removed: '关卡进度、小橘的成长值、练习记录和错句本',
     kept: '订阅、设置和收藏的句子',
     confirm: '确认重置',
@@ -73,7 +73,7 @@ export const PRIVACY_STRINGS = {
   },
   deletion: {
     row: '删除账号和服务器数据',
-    title: '删除账号和服务器数据？',
+    title: '删除匿名账号？',
     message: '删除后无法找回。应用会换用新的匿名账号，并撤回你对 AI 练习的同意。',
     removed: '匿名账号，以及服务器上的对话、举报和练习次数记录',
     kept: '这台手机上的学习进度、练习记录和今天已用的次数。进行中的对话会结束并计分',

@@ -65,7 +65,6 @@ export function useSubscriptionSummary(onSubscribe: () => void): SubscriptionSum
     detail: expiryDetail,
     action: {
       label: STRINGS.manage,
-      variant: 'surface',
       onPress: () => management.mutate(entitlement.productId),
     },
   };

@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    marginBottom: -SPACING.sm,
-    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+    marginHorizontal: -SPACING.md,
+    marginTop: -SPACING.sm,
   },
 });

@@ -15,7 +15,7 @@ const BENEFITS = [
   { icon: DeviceMobileIcon, label: PAYWALL_STRINGS.benefits.restore },
 ];
 
-/** Below this window height, the benefits would push the plans off the screen. */
+/** Below this window height at normal text size, the benefits would push the plans off the screen. */
 const MIN_REGULAR_HEIGHT = 760;
 
 interface OfferSummaryProps {
@@ -24,7 +24,8 @@ interface OfferSummaryProps {
 }
 
 export function OfferSummary({ freeSessionCount, plans }: OfferSummaryProps): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
 
   return (
     <>
