@@ -3,10 +3,11 @@ import { openApp, openCheckout, readText, tapButton, tapDevMenuButtons } from '.
 
 test('offline, a preview and the Easter egg earn points that survive a reload', async () => {
   const page = await openApp();
-  await tapDevMenuButtons(page, 'offline');
+  await tapDevMenuButtons(page, 'Connection: offline');
   await openCheckout(page);
   await tapButton(page, '开始练习');
   await readText(page, '需要网络');
+  await tapButton(page, '重试');
   await tapButton(page, '先去预习');
 
   await page.getByRole('switch', { name: '显示罗马字' }).first().click();

@@ -1,6 +1,6 @@
 import type { PreviewLine, SubScene } from '@tabimikan/core';
 
-export interface DialogueEntry {
+interface DialogueEntry {
   line: PreviewLine;
   /** The index into `previewLines`. */
   lineIndex: number;

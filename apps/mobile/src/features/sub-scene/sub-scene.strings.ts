@@ -15,10 +15,10 @@ export const SUB_SCENE_STRINGS = {
   },
   consent: {
     title: '和 AI 对话之前',
-    formatMessage: (providerName: string) => `对话由“${providerName}”提供的 AI 模型生成。`,
+    formatMessage: (providerName: string) => `对话由“${providerName}”的 AI 生成。`,
     sentData: '你在对话里发送的文字会交给它处理，用来生成回复、评分和纠错。',
     withheldData: '不会附带你的身份或购买记录。请不要输入真实的证件号、卡号等个人信息。',
-    accuracy: 'AI 偶尔会出错，遇到不妥的回复可以举报。',
+    accuracy: 'AI 偶尔会出错，不妥的回复可以举报。',
     privacyLink: '查看隐私政策',
     accept: '同意并开始',
     decline: '暂不同意',
@@ -36,7 +36,7 @@ export const SUB_SCENE_STRINGS = {
   failures: {
     network: {
       title: '需要网络',
-      message: '联网后就能开始对话，免费次数没有扣除。\n预习不用联网，现在就能看。',
+      message: '联网后就能对话，免费次数没有扣除。\n预习不用联网，现在就能看。',
     },
     unreachable: { title: '暂时连不上服务器', message: '请稍后再试，免费次数没有扣除。' },
     'rolling-limit': {

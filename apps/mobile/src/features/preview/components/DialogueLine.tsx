@@ -63,8 +63,10 @@ export const DialogueLine = memo(function DialogueLine({
           <AppText color="textSecondary" style={styles.meaning}>
             {line.zh}
           </AppText>
-          <BookmarkButton {...bookmark} />
-          <SpeakButton line={line} />
+          <View style={styles.actions}>
+            <BookmarkButton {...bookmark} />
+            <SpeakButton line={line} />
+          </View>
         </View>
         {line.noteZh !== undefined && <Callout message={line.noteZh} style={styles.note} />}
       </View>
@@ -83,7 +85,9 @@ const useStyles = createStyles((colors) => ({
   },
   playing: { backgroundColor: colors.brandTint },
   body: { flex: 1 },
-  meaningRow: { alignItems: 'center', flexDirection: 'row', marginRight: -SPACING.xs },
-  meaning: { flex: 1, paddingVertical: SPACING.xs },
+  // The actions move under a meaning that needs the whole width.
+  meaningRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap' },
+  meaning: { flexShrink: 1, paddingVertical: SPACING.xs },
+  actions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACING.xs },
   note: { marginBottom: 6, marginTop: SPACING.xs },
 }));
