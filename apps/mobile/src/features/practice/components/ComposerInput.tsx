@@ -20,7 +20,7 @@ interface ComposerInputProps extends Pick<
 }
 
 /**
- * The input has no `value`, no `maxLength` and one font: each would interrupt IME composition.
+ * The input has no `value`, no `maxLength` and a constant style, so that nothing interrupts an IME.
  * The text behind it sets its height, and draws the placeholder in the Chinese font.
  */
 export function ComposerInput({
@@ -46,22 +46,24 @@ export function ComposerInput({
       >
         {isEmpty ? LABEL : backdropText}
       </AppText>
-      <TextInput
-        {...inputProps}
-        aria-label={LABEL}
-        multiline
-        submitBehavior="submit"
-        // `submitBehavior` overrides this on a phone; a browser needs it to submit on Enter.
-        blurOnSubmit
-        enterKeyHint="send"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        selectionColor={colors.brand}
-        style={selectStyles(styles, 'text', 'input', { hidden: isDictating })}
-      />
+      <View style={selectStyles(styles, 'overlay', { hidden: isDictating })}>
+        <TextInput
+          {...inputProps}
+          aria-label={LABEL}
+          multiline
+          submitBehavior="submit"
+          // `submitBehavior` overrides this on a phone; a browser needs it to submit on Enter.
+          blurOnSubmit
+          enterKeyHint="send"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          selectionColor={colors.brand}
+          style={[styles.text, styles.input]}
+        />
+      </View>
     </View>
   );
 }
@@ -69,18 +71,15 @@ export function ComposerInput({
 const useStyles = createStyles((colors) => ({
   container: { flex: 1, paddingVertical: VERTICAL_PADDING },
   text: { fontSize: 16, lineHeight: 22 },
+  overlay: { inset: 0, paddingVertical: VERTICAL_PADDING, position: 'absolute' },
   input: {
     color: colors.textPrimary,
     fontFamily: FONT_FAMILY.japanese,
     includeFontPadding: false,
-    bottom: VERTICAL_PADDING,
-    left: 0,
-    right: 0,
-    top: VERTICAL_PADDING,
+    flex: 1,
     outlineStyle: 'solid',
     outlineWidth: 0,
     padding: 0,
-    position: 'absolute',
     textAlignVertical: 'top',
   },
   hidden: { opacity: 0 },

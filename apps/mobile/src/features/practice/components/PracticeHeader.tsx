@@ -11,6 +11,7 @@ import { ListeningModeButton } from './ListeningModeButton';
 const STRINGS = PRACTICE_STRINGS.header;
 const LAST_TURN_COUNT = 3;
 const MIN_WIDTH_FOR_PORTRAIT = 360;
+const MAX_FONT_SCALE = 1.4;
 
 interface PracticeHeaderProps {
   subScene: SubScene;
@@ -40,7 +41,12 @@ export function PracticeHeader({
           <RolePortrait portrait={subScene.portrait} size={40} />
         )}
         <View style={styles.titles}>
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {subScene.aiRoleZh}
           </AppText>
           <TurnCounter remainingTurnCount={remainingTurnCount} />
@@ -60,13 +66,18 @@ function TurnCounter({
 }: Pick<PracticeHeaderProps, 'remainingTurnCount'>): ReactElement {
   if (remainingTurnCount !== null && remainingTurnCount <= LAST_TURN_COUNT) {
     return (
-      <AppText variant="caption" weight="bold" color="dangerText">
+      <AppText
+        variant="caption"
+        weight="bold"
+        color="dangerText"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {STRINGS.lastTurns(remainingTurnCount)}
       </AppText>
     );
   }
   return (
-    <AppText variant="caption" color="textTertiary">
+    <AppText variant="caption" color="textTertiary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {remainingTurnCount === null ? STRINGS.closed : STRINGS.turnsLeft(remainingTurnCount)}
     </AppText>
   );
