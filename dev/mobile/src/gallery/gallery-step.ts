@@ -7,7 +7,7 @@ export type GalleryStep =
   | { kind: 'wait'; durationMs: number };
 
 /** What the dev app exposes as `globalThis.gallery` to the screenshot script. */
-export interface GalleryControl {
+interface GalleryControl {
   states: { id: string; steps: GalleryStep[] }[];
   openState(stateId: string): void;
 }

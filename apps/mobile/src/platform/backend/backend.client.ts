@@ -17,7 +17,7 @@ export const CALL_TIMEOUT_MS = 20_000;
 /** The server's reasons, plus those of a call that got no answer from it. */
 export type FailureReason = ErrorReason | 'offline' | 'sign-in-failed' | 'timeout' | 'unreachable';
 
-export type CallResult<Output> =
+type CallResult<Output> =
   { kind: 'success'; output: Output } | { kind: 'failure'; reason: FailureReason };
 
 /** Sends one request. Rejects with a `CallableError` when the server reports a failure. */
