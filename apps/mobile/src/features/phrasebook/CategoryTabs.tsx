@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 6,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
   },
 });

@@ -11,13 +11,16 @@ import {
 } from '@tabimikan/ui';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { SpeakButton } from '../../components/speech/SpeakButton';
 import type { ScreenProps } from '../../platform/routes';
 import { useBookmark } from '../../state/bookmarks/useBookmark';
 import { useSetting } from '../../state/settings/useSetting';
 import { PHRASEBOOK_STRINGS } from './phrasebook.strings';
+
+/** Above this scale, a word at the display size no longer fits on one line. */
+const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 export function PhraseDisplayScreen({
   navigation,
@@ -26,6 +29,7 @@ export function PhraseDisplayScreen({
   const { line } = route.params;
   const bookmark = useBookmark(line);
   const showRomaji = useSetting('showRomaji');
+  const { fontScale } = useWindowDimensions();
   const [isFlipped, setIsFlipped] = useState(false);
 
   return (
@@ -39,7 +43,7 @@ export function PhraseDisplayScreen({
           <JapaneseText
             ja={line.ja}
             kana={line.kana}
-            size="display"
+            size={fontScale > MAX_DISPLAY_FONT_SCALE ? 'large' : 'display'}
             align="center"
             showRomaji={showRomaji}
           />

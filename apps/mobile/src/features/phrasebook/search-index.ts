@@ -2,8 +2,8 @@ import { toSoundKey, type Phrase, type SubScene } from '@tabimikan/core';
 import { isLearnerPhrase, listPhrases, removeDuplicates } from './phrases.rules';
 import { toTextKey, type SearchEntry } from './search.rules';
 
-/** Small enough that one batch takes a fraction of a frame without a JIT compiler. */
-const BATCH_SIZE = 20;
+/** Half a frame. A batch is limited by time, because a long phrase costs ten times a short one. */
+const BATCH_DURATION_MS = 8;
 
 type TitledPhrase = Phrase & Pick<SubScene, 'titleZh'>;
 
@@ -31,9 +31,13 @@ export async function buildSearchIndex(subScenes: readonly SubScene[]): Promise<
   );
   const uniquePhrases = removeDuplicates(phrases.sort(comparePhrases));
   const entries: SearchEntry[] = [];
-  for (let offset = 0; offset < uniquePhrases.length; offset += BATCH_SIZE) {
-    await new Promise((resolve) => setTimeout(resolve));
-    entries.push(...uniquePhrases.slice(offset, offset + BATCH_SIZE).map(createEntry));
+  let batchStartedAtMs = -Infinity;
+  for (const phrase of uniquePhrases) {
+    if (performance.now() - batchStartedAtMs >= BATCH_DURATION_MS) {
+      await new Promise((resolve) => setTimeout(resolve));
+      batchStartedAtMs = performance.now();
+    }
+    entries.push(createEntry(phrase));
   }
   return entries;
 }

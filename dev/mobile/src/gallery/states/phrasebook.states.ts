@@ -2,7 +2,7 @@ import type { JapaneseLine } from '@tabimikan/core';
 import type { Runtime } from '@tabimikan/mobile/src/state/runtime';
 import type { GalleryState, StackRoute } from '../gallery-state';
 import type { GalleryStep } from '../gallery-step';
-import { CHECKOUT_ID } from '../sample-data';
+import { buildActiveSession, CHECKOUT_ID } from '../sample-data';
 
 const PHRASEBOOK: StackRoute = { name: 'Phrasebook', params: { shouldFocusSearch: false } };
 const EMERGENCY: StackRoute = { name: 'Emergency' };
@@ -54,5 +54,15 @@ export const PHRASEBOOK_STATES: GalleryState[] = [
     route: PHRASEBOOK,
     devSettings: { voice: 'missing' },
     steps: [{ kind: 'tap', label: '朗读' }],
+  },
+  {
+    id: 'speech-no-recognizer',
+    route: { name: 'Practice' },
+    devSettings: { microphone: 'unavailable' },
+    seedData({ currentSession, settings }) {
+      settings.changeSettings({ hasSeenTypingTip: true });
+      currentSession.saveSession(buildActiveSession({ turns: [] }));
+    },
+    steps: [{ kind: 'tap', label: '语音输入' }],
   },
 ];
