@@ -1,7 +1,7 @@
 import type { Synthesizer } from '@tabimikan/mobile/src/platform/speech/synthesizer';
 import type { DevSettings } from '../dev-settings.store';
 
-export const FAKE_VOICE_ID = 'fake-japanese-voice';
+const FAKE_VOICE_ID = 'fake-japanese-voice';
 export const FAKE_UTTERANCE_MS = 2_000;
 
 /** Makes no sound. An utterance lasts `FAKE_UTTERANCE_MS` at the normal rate. */

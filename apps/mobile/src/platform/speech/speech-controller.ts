@@ -8,7 +8,7 @@ const SLOW_RATE = 0.6;
 
 export type SpokenLine = Pick<JapaneseLine, 'ja' | 'kana'>;
 
-export interface PlaybackRequest {
+interface PlaybackRequest {
   /** Identifies the component that asked. */
   ownerId: string;
   lines: readonly SpokenLine[];
@@ -17,7 +17,7 @@ export interface PlaybackRequest {
   isAutomatic: boolean;
 }
 
-export type PlaybackFailure = 'no-voice' | 'engine-error';
+type PlaybackFailure = 'no-voice' | 'engine-error';
 
 interface Playback {
   ownerId: string;
