@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { launchBrowser, openPhonePage, PHONE_VIEWPORT } from '../browser';
 import { APP_URL, startMetro } from '../metro';
 import { writeContactSheets } from './contact-sheets';
-import { runStep, scaleText } from './page-actions';
+import { runStep } from './page-actions';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DELAY_MS = 1_000;
@@ -42,6 +42,7 @@ async function renderVariant(
   await page.goto(APP_URL);
   await page.getByRole('tab').first().waitFor();
   await page.addStyleTag({ content: '#error-toast, #error-overlay { display: none }' });
+  await page.evaluate((fontScale) => globalThis.setFontScale?.(fontScale), textScale);
   const states = (await page.evaluate(() => globalThis.gallery?.states ?? [])).filter(
     ({ id }) => idPrefixes.length === 0 || idPrefixes.some((prefix) => id.startsWith(prefix)),
   );
@@ -58,10 +59,6 @@ async function renderVariant(
       process.exitCode = 1;
     }
     await page.waitForTimeout(ANIMATION_DELAY_MS);
-    if (textScale !== 1) {
-      await scaleText(page, textScale);
-      await page.waitForTimeout(ANIMATION_DELAY_MS);
-    }
     const path = `${OUTPUT_DIRECTORY}/${variantName}/${id}.png`;
     await page.screenshot({ path });
     imagePaths.push(path);

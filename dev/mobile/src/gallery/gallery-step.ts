@@ -14,4 +14,5 @@ interface GalleryControl {
 
 declare global {
   var gallery: GalleryControl | undefined;
+  var setFontScale: ((fontScale: number) => void) | undefined;
 }
