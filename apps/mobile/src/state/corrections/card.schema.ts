@@ -56,7 +56,9 @@ export const cardEntrySchema = cardSchema.omit({ schedule: true, content: true }
 export const summarySchema = z.object({
   /** The sub-scenes that have cards. `addedAt` is that of the newest card; newest first. */
   groups: z.array(cardSchema.pick({ subSceneId: true, titleZh: true, addedAt: true })),
-  cardCountByDueDate: z.record(z.string(), z.number()),
+  totalCount: z.int(),
+  /** Card counts by month and then due date, so that counting skips the months that have passed. */
+  dueCountsByMonth: z.record(z.string(), z.record(z.string(), z.number())),
 });
 
 export type CardContent = z.infer<typeof cardContentSchema>;

@@ -10,13 +10,20 @@ import {
   type ReviewCard,
   type Summary,
 } from './card.schema';
-import { EMPTY_SUMMARY, replaceEntries, sortEntries } from './summary.rules';
+import {
+  compareEntries,
+  countEntry,
+  EMPTY_SUMMARY,
+  insertEntry,
+  replaceGroup,
+} from './summary.rules';
 
 const KEY_PREFIX = 'corrections/';
 const CARD_KEY_PREFIX = `${KEY_PREFIX}card/`;
 const INDEX_KEY_PREFIX = `${KEY_PREFIX}index/`;
 const CARD_FORMAT = { version: 1, schema: cardSchema };
-const INDEX_FORMAT = { version: 1, schema: z.array(cardEntrySchema) };
+/** Entries are validated when written. Validating each read would slow a list by its length. */
+const INDEX_FORMAT = { version: 1, schema: z.custom<CardEntry[]>(Array.isArray) };
 const SUMMARY_FORMAT = { version: 1, schema: summarySchema };
 
 /**
@@ -35,6 +42,17 @@ export interface CorrectionsRepository {
 
 export function createCorrectionsRepository(storage: KeyValueStorage): CorrectionsRepository {
   const summaryRecord = openRecord(storage, `${KEY_PREFIX}summary`, SUMMARY_FORMAT);
+  let cachedSummary: Summary | null = null;
+
+  function writeSummary(summary: Summary): void {
+    summaryRecord.write(summary);
+    cachedSummary = summary;
+  }
+
+  function removeSummary(): void {
+    cachedSummary = null;
+    summaryRecord.remove();
+  }
 
   function openCard({ subSceneId, id }: CardKey): StoredRecord<ReviewCard> {
     return openRecord(storage, `${CARD_KEY_PREFIX}${subSceneId}/${id}`, CARD_FORMAT);
@@ -49,7 +67,7 @@ export function createCorrectionsRepository(storage: KeyValueStorage): Correctio
       .getAllKeys()
       .filter((key) => key.startsWith(keyPrefix))
       .flatMap((key) => openRecord(storage, key, CARD_FORMAT).read() ?? []);
-    return sortEntries(cards.map((card) => cardEntrySchema.parse(card)));
+    return cards.map((card) => cardEntrySchema.parse(card)).sort(compareEntries);
   }
 
   function rebuildSummary(): Summary {
@@ -59,14 +77,16 @@ export function createCorrectionsRepository(storage: KeyValueStorage): Correctio
     for (const subSceneId of new Set(allEntries.map((entry) => entry.subSceneId))) {
       const entries = allEntries.filter((entry) => entry.subSceneId === subSceneId);
       openIndex(subSceneId).write(entries);
-      summary = replaceEntries(summary, subSceneId, [], entries);
+      summary = replaceGroup(summary, subSceneId, entries);
+      for (const entry of entries) summary = countEntry(summary, entry, 1);
     }
-    summaryRecord.write(summary);
+    writeSummary(summary);
     return summary;
   }
 
   function readSummary(): Summary {
-    return summaryRecord.read() ?? rebuildSummary();
+    cachedSummary ??= summaryRecord.read() ?? rebuildSummary();
+    return cachedSummary;
   }
 
   function readIndex(subSceneId: string): CardEntry[] {
@@ -78,21 +98,27 @@ export function createCorrectionsRepository(storage: KeyValueStorage): Correctio
     readIndex,
     readCard: (key) => openCard(key).read(),
     writeCard(key, card) {
-      const summary = readSummary();
-      const previousEntries = readIndex(key.subSceneId);
-      const otherEntries = previousEntries.filter(({ id }) => id !== key.id);
-      const nextEntries =
-        card === null ? otherEntries : sortEntries([...otherEntries, cardEntrySchema.parse(card)]);
+      let summary = readSummary();
+      let entries = readIndex(key.subSceneId);
+      const previousEntry = entries.find(({ id }) => id === key.id);
+      if (previousEntry !== undefined) {
+        entries = entries.filter((entry) => entry !== previousEntry);
+        summary = countEntry(summary, previousEntry, -1);
+      }
+      if (card !== null) {
+        entries = insertEntry(entries, cardEntrySchema.parse(card));
+        summary = countEntry(summary, card, 1);
+      }
 
       // MMKV has no transactions. An interrupted write leaves no summary, which forces a rebuild.
-      summaryRecord.remove();
+      removeSummary();
       if (card === null) openCard(key).remove();
       else openCard(key).write(card);
-      openIndex(key.subSceneId).write(nextEntries);
-      summaryRecord.write(replaceEntries(summary, key.subSceneId, previousEntries, nextEntries));
+      openIndex(key.subSceneId).write(entries);
+      writeSummary(replaceGroup(summary, key.subSceneId, entries));
     },
     clear() {
-      summaryRecord.remove();
+      removeSummary();
       removeRecords(storage, KEY_PREFIX);
     },
   };
