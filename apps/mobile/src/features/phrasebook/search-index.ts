@@ -2,8 +2,8 @@ import { toSoundKey, type Phrase, type SubScene } from '@tabimikan/core';
 import { isLearnerPhrase, listPhrases, removeDuplicates } from './phrases.rules';
 import { toTextKey, type SearchEntry } from './search.rules';
 
-/** Half a frame. A batch is limited by time, because a long phrase costs ten times a short one. */
-const BATCH_DURATION_MS = 8;
+/** A time limit, as phrases differ in cost. The rest of a frame is left for garbage collection. */
+const BATCH_DURATION_MS = 6;
 
 type TitledPhrase = Phrase & Pick<SubScene, 'titleZh'>;
 
