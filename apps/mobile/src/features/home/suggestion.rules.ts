@@ -25,12 +25,9 @@ function suggestNext(subScenes: SubScene[], progress: Progress, startIndex: numb
 }
 
 function suggestLowestScore(subScenes: SubScene[], progress: Progress): Suggestion[] {
-  const getBestScore = ({ id }: SubScene): number =>
-    getSubSceneProgress(progress, id).bestScore ?? 0;
-  return [...subScenes]
-    .sort((a, b) => getBestScore(a) - getBestScore(b))
-    .slice(0, 1)
-    .map((subScene) => ({ kind: 'lowest-score', subScene }));
+  const bestScores = subScenes.map(({ id }) => getSubSceneProgress(progress, id).bestScore ?? 0);
+  const subScene = subScenes[bestScores.indexOf(Math.min(...bestScores))];
+  return subScene === undefined ? [] : [{ kind: 'lowest-score', subScene }];
 }
 
 /** Returns the rows of the continue card: the main one, then at most one more. */
