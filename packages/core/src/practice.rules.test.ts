@@ -5,6 +5,7 @@ import {
   computeScore,
   findFirstUnmetTask,
   getSuggestedReplies,
+  roundQuality,
 } from './practice.rules';
 import type { Turn } from './practice.schema';
 
@@ -136,6 +137,16 @@ describe('computeResult', () => {
     expect(computeResult(turns, 4).corrections).toEqual([
       { ...CORRECTION, original: 'kaado o', transliteratedOriginal: 'カードを' },
     ]);
+  });
+});
+
+describe('roundQuality', () => {
+  it.each([
+    [7, 7],
+    [20 / 3, 6.7],
+    [9.96, 10],
+  ])('rounds %d to %d', (quality, expectedQuality) => {
+    expect(roundQuality(quality)).toBe(expectedQuality);
   });
 });
 

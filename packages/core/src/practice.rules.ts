@@ -30,6 +30,11 @@ function computeQuality(turns: readonly Turn[]): number {
   return gradedTurns.reduce((sum, turn) => sum + turn.quality, 0) / gradedTurns.length;
 }
 
+/** Rounds `quality` to one decimal place, for display. */
+export function roundQuality(quality: number): number {
+  return Math.round(quality * 10) / 10;
+}
+
 /** Returns the corrections of the lowest-graded turns, in conversation order. */
 function selectCorrections(turns: readonly Turn[]): Correction[] {
   return turns

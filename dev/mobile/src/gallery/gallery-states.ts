@@ -7,6 +7,7 @@ import { PRACTICE_STATES } from './states/practice.states';
 import { PROFILE_STATES } from './states/profile.states';
 import { RESULT_STATES } from './states/result.states';
 import { REVIEW_STATES } from './states/review.states';
+import { SUB_SCENE_STATES } from './states/sub-scene.states';
 
 const CRASH_STATE: GalleryState = {
   id: 'app-crash',
@@ -16,6 +17,7 @@ const CRASH_STATE: GalleryState = {
 export const GALLERY_STATES: GalleryState[] = [
   ...HOME_STATES,
   ...BROWSE_STATES,
+  ...SUB_SCENE_STATES,
   ...PRACTICE_STATES,
   ...RESULT_STATES,
   ...PAYWALL_STATES,

@@ -36,10 +36,6 @@ export function getBeatenScore({ result, previousBestScore }: EndedSession): num
   return result.score > previousBestScore ? previousBestScore : null;
 }
 
-export function roundQuality(quality: number): number {
-  return Math.round(quality * 10) / 10;
-}
-
 export function getMissedTasks(subScene: SubScene, tasksMet: readonly string[]): MissedTask[] {
   return subScene.tasks
     .filter((task) => !tasksMet.includes(task.id))

@@ -1,23 +1,12 @@
-import { CallableError } from '@tabimikan/core';
 import type { Runtime } from '@tabimikan/mobile/src/state/runtime';
 import type { GalleryState, StackRoute } from '../gallery-state';
 import type { GalleryStep } from '../gallery-step';
-import {
-  buildActiveSession,
-  buildEntitlement,
-  CHECKOUT_ID,
-  seedPoints,
-  seedPractice,
-  seedUsedSessions,
-} from '../sample-data';
+import { CHECKOUT_ID, seedPoints, seedPractice } from '../sample-data';
 
 const LEVELS: StackRoute = { name: 'Tabs', params: { screen: 'Levels' } };
 const LEVEL: StackRoute = { name: 'Level', params: { levelId: 'convenience-store' } };
-const SUB_SCENE: StackRoute = { name: 'SubScene', params: { subSceneId: CHECKOUT_ID } };
 const PREVIEW: StackRoute = { name: 'Preview', params: { subSceneId: CHECKOUT_ID } };
 
-const START: GalleryStep = { kind: 'tap', label: '开始练习' };
-const CONSENT: GalleryStep = { kind: 'tap', label: '同意并开始' };
 const READ_TO_END: GalleryStep[] = [
   { kind: 'wait-for-text', text: '开始练习' },
   { kind: 'scroll-to-end' },
@@ -43,15 +32,6 @@ function seedLevel(runtime: Runtime, levelId: string, completedCount: number): v
 
 function seedRomaji({ settings }: Runtime): void {
   settings.changeSettings({ showRomaji: true });
-}
-
-function buildStartFailureState(reason: CallableError['reason']): GalleryState {
-  return {
-    id: `sub-scene-${reason}`,
-    route: SUB_SCENE,
-    callables: { startPractice: () => Promise.reject(new CallableError(reason, reason)) },
-    steps: [START, CONSENT, { kind: 'wait-for-text', text: '先去预习' }],
-  };
 }
 
 export const BROWSE_STATES: GalleryState[] = [
@@ -83,54 +63,6 @@ export const BROWSE_STATES: GalleryState[] = [
     seedData: (runtime) => seedLevel(runtime, 'transport', 6),
     steps: [{ kind: 'scroll-to-end' }],
   },
-  { id: 'sub-scene-new', route: SUB_SCENE },
-  {
-    id: 'sub-scene-practiced',
-    route: SUB_SCENE,
-    seedData(runtime) {
-      seedPractice(runtime, CHECKOUT_ID, 92);
-      seedUsedSessions(runtime, 1);
-    },
-  },
-  {
-    id: 'sub-scene-unlimited',
-    route: { name: 'SubScene', params: { subSceneId: 'hotel-check-in' } },
-    seedData: ({ entitlement }) => entitlement.saveEntitlement(buildEntitlement()),
-  },
-  {
-    id: 'sub-scene-starting',
-    route: SUB_SCENE,
-    callables: { startPractice: () => new Promise(() => {}) },
-    steps: [START, CONSENT],
-  },
-  { id: 'sub-scene-locked', route: SUB_SCENE, seedData: (runtime) => seedUsedSessions(runtime, 3) },
-  {
-    id: 'sub-scene-resumable',
-    route: SUB_SCENE,
-    seedData: ({ currentSession }) => currentSession.saveSession(buildActiveSession()),
-  },
-  {
-    id: 'sub-scene-replacement',
-    route: { name: 'SubScene', params: { subSceneId: 'dining-getting-a-table' } },
-    seedData: ({ currentSession }) => currentSession.saveSession(buildActiveSession()),
-    steps: [START, CONSENT],
-  },
-  { id: 'sub-scene-consent', route: SUB_SCENE, steps: [START] },
-  {
-    id: 'sub-scene-offline',
-    route: SUB_SCENE,
-    devSettings: { connection: 'offline' },
-    steps: [START],
-  },
-  {
-    id: 'sub-scene-unreachable',
-    route: SUB_SCENE,
-    devSettings: { connection: 'server-unreachable' },
-    steps: [START, CONSENT, { kind: 'wait-for-text', text: '先去预习' }],
-  },
-  buildStartFailureState('rolling-limit'),
-  buildStartFailureState('rate-limit'),
-  buildStartFailureState('unknown-sub-scene'),
   { id: 'preview-top', route: PREVIEW },
   { id: 'preview-romaji', route: PREVIEW, seedData: seedRomaji },
   {

@@ -1,4 +1,4 @@
-import { getPracticePoints, MAX_QUALITY, type MascotStage } from '@tabimikan/core';
+import { getPracticePoints, MAX_QUALITY, roundQuality, type MascotStage } from '@tabimikan/core';
 import { AppText, Badge, ScoreRing, SPACING, StatRow, type Stat } from '@tabimikan/ui';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Mascot } from '../../../components/mascot/Mascot';
 import type { EndedSession } from '../../../state/sessions/session.schema';
-import { getBeatenScore, getOutcome, roundQuality } from '../result.rules';
+import { getBeatenScore, getOutcome } from '../result.rules';
 import { RESULT_STRINGS } from '../result.strings';
 
 const MASCOT_SIZE = 136;
