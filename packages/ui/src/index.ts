@@ -35,6 +35,7 @@ export { NumberText } from './text/NumberText';
 export { createStyles } from './theme/create-styles';
 export { selectStyles } from './theme/select-styles';
 export { useColors } from './theme/useColors';
+export { useIsNarrowLayout } from './theme/useIsNarrowLayout';
 export { type ColorRole, type Colors, type Tone, TONES } from './tokens/colors';
 export { FONT_SOURCES } from './tokens/font-sources';
 export { MIN_TOUCH_SIZE, RADIUS, SPACING } from './tokens/layout';

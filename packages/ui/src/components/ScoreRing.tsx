@@ -7,8 +7,6 @@ import { NumberText } from '../text/NumberText';
 import { useColors } from '../theme/useColors';
 
 const MAX_SCORE = 100;
-/** Above this scale, three digits touch the ring. */
-const MAX_SCORE_FONT_SCALE = 1.3;
 const MIN_SIZE = 128;
 const VIEW_BOX_SIZE = 128;
 const STROKE_WIDTH = 12;
@@ -53,7 +51,7 @@ export function ScoreRing({ score, label }: ScoreRingProps): ReactElement {
           )}
         </Svg>
       </View>
-      <NumberText aria-hidden variant="hero" maxFontSizeMultiplier={MAX_SCORE_FONT_SCALE}>
+      <NumberText aria-hidden variant="hero">
         {Math.round(displayedScore)}
       </NumberText>
       <AppText aria-hidden variant="label" color="textTertiary">

@@ -8,6 +8,8 @@ import { AppText } from '../text/AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '../tokens/layout';
 import { IconButton } from './IconButton';
 
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 interface ScreenHeaderProps {
   title?: string;
   /** Shows a back button. */
@@ -44,7 +46,9 @@ export function ScreenHeader({
           role="heading"
           variant="heading"
           align="center"
-          numberOfLines={2}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           style={styles.title}
         >
           {title}

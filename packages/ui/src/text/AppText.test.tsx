@@ -34,3 +34,23 @@ it('inherits the size and colour that nested text does not set', () => {
     fontSize: 13,
   });
 });
+
+it('leaves the line height to the outermost text', () => {
+  render(
+    <AppText variant="title">
+      外层<AppText variant="caption">内层</AppText>
+    </AppText>,
+  );
+
+  expect(screen.getByText('外层内层')).toHaveStyle({ lineHeight: 31 });
+  expect(screen.getByText('内层')).not.toHaveStyle({ lineHeight: 19 });
+});
+
+it.each([
+  ['display', 1.35],
+  ['body', undefined],
+] as const)('limits the font scale of the %s variant to %s', (variant, expectedScale) => {
+  render(<AppText variant={variant}>关卡</AppText>);
+
+  expect(screen.getByText('关卡').props.maxFontSizeMultiplier).toBe(expectedScale);
+});

@@ -2,7 +2,12 @@ import { Children, createContext, type ReactElement, type ReactNode, use } from 
 import { Text, type TextProps } from 'react-native';
 import { useColors } from '../theme/useColors';
 import type { ColorRole } from '../tokens/colors';
-import { type FontWeight, type TextVariant, TYPOGRAPHY } from '../tokens/typography';
+import {
+  type FontWeight,
+  MAX_FONT_SCALE_BY_VARIANT,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '../tokens/typography';
 import { getFontFamily, splitFontRuns, type TextFont } from './font-runs.rules';
 
 export interface AppTextProps extends TextProps {
@@ -20,11 +25,9 @@ interface InheritedStyle {
   weight: FontWeight;
 }
 
-const InheritedStyleContext = createContext<InheritedStyle>({
-  variant: 'body',
-  color: 'textPrimary',
-  weight: 'regular',
-});
+const DEFAULT_STYLE: InheritedStyle = { variant: 'body', color: 'textPrimary', weight: 'regular' };
+
+const InheritedStyleContext = createContext<InheritedStyle | null>(null);
 
 /** Chinese text. A nested AppText inherits the variant, colour and weight that it does not set. */
 export function AppText({
@@ -38,7 +41,8 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
-  const inherited = use(InheritedStyleContext);
+  const parentStyle = use(InheritedStyleContext);
+  const inherited = parentStyle ?? DEFAULT_STYLE;
   const resolved: InheritedStyle = {
     variant: variant ?? inherited.variant,
     color: color ?? inherited.color,
@@ -50,13 +54,16 @@ export function AppText({
     <InheritedStyleContext value={resolved}>
       <Text
         accessibilityLanguage={font === 'japanese' ? 'ja-JP' : 'zh-CN'}
+        lineBreakStrategyIOS="standard"
+        maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[resolved.variant]}
         {...textProps}
         style={[
           {
             color: colors[resolved.color],
             fontFamily: getFontFamily(font, resolved.weight),
             fontSize,
-            lineHeight,
+            // On a phone, the line height of a nested run would override that of the whole line.
+            ...(parentStyle === null && { lineHeight }),
             includeFontPadding: false,
             textAlign: align,
           },

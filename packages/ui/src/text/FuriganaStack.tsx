@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
-import { createStyles } from '../theme/create-styles';
+import { StyleSheet, Text, View } from 'react-native';
 import { selectStyles } from '../theme/select-styles';
 import { useColors } from '../theme/useColors';
 import { type ColorRole, TONES } from '../tokens/colors';
@@ -9,6 +8,10 @@ import type { TextStack } from './word-stacks.rules';
 
 /** How far a reading may extend past each side of its base text, in reading characters. */
 const OVERHANG_EM = 0.6;
+/** A long reading, such as that of a price, is set tighter so that it widens its base less. */
+const MIN_CONDENSED_READING_LENGTH = 10;
+const CONDENSED_LETTER_SPACING_EM = -0.12;
+const MAX_CONDENSED_FONT_SCALE = 1.4;
 const HIGHLIGHT_RADIUS = 5;
 
 interface FuriganaStackProps {
@@ -24,21 +27,23 @@ export function FuriganaStack({
   color,
   highlightTone,
 }: FuriganaStackProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
   const typography = JAPANESE_TYPOGRAPHY[size];
   const tone = TONES[highlightTone];
   const overhang = stack.canOverhang ? typography.reading.fontSize * OVERHANG_EM : 0;
+  const isCondensed = (stack.reading ?? '').length >= MIN_CONDENSED_READING_LENGTH;
+  const letterSpacing = isCondensed ? typography.reading.fontSize * CONDENSED_LETTER_SPACING_EM : 0;
   const readingColor = color === 'textPrimary' ? 'textSecondary' : color;
 
   return (
     <View style={styles.stack}>
       {stack.reading !== null && (
         <Text
+          maxFontSizeMultiplier={isCondensed ? MAX_CONDENSED_FONT_SCALE : undefined}
           style={[
             styles.text,
             typography.reading,
-            { color: colors[readingColor], marginHorizontal: -overhang },
+            { color: colors[readingColor], letterSpacing, marginHorizontal: -overhang },
           ]}
         >
           {stack.reading}
@@ -67,7 +72,7 @@ export function FuriganaStack({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   stack: { alignItems: 'center', flexShrink: 1 },
   base: { alignItems: 'center', alignSelf: 'stretch' },
   text: { fontFamily: FONT_FAMILY.japanese, includeFontPadding: false },
@@ -81,4 +86,4 @@ const useStyles = createStyles(() => ({
     borderBottomRightRadius: HIGHLIGHT_RADIUS,
     paddingRight: 2,
   },
-}));
+});

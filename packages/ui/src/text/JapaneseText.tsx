@@ -1,14 +1,19 @@
 import { romanizeReading, type TextRange } from '@tabimikan/core';
 import { memo, type ReactElement } from 'react';
-import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { createStyles } from '../theme/create-styles';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { selectStyles } from '../theme/select-styles';
 import type { ColorRole } from '../tokens/colors';
 import { SPACING } from '../tokens/layout';
 import { JAPANESE_TYPOGRAPHY, type JapaneseTextSize } from '../tokens/typography';
 import { AppText } from './AppText';
 import { FuriganaStack } from './FuriganaStack';
-import { buildWordStacks } from './word-stacks.rules';
+import { buildWordStacks, groupPhrases } from './word-stacks.rules';
 
 export interface JapaneseTextProps {
   ja: string;
@@ -39,13 +44,16 @@ export const JapaneseText = memo(function JapaneseText({
   reserveFuriganaHeight = false,
   style,
 }: JapaneseTextProps): ReactElement {
-  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const words = buildWordStacks(ja, kana, highlights);
   const hasFuriganaRow =
     reserveFuriganaHeight || words.flat().some(({ reading }) => reading !== null);
   const { text, reading } = JAPANESE_TYPOGRAPHY[size];
   const minHeight = (text.lineHeight + (hasFuriganaRow ? reading.lineHeight : 0)) * fontScale;
+  const rowStyle = selectStyles(styles, 'row', {
+    centered: align === 'center',
+    spaced: !hasFuriganaRow,
+  });
 
   return (
     <View
@@ -55,23 +63,21 @@ export const JapaneseText = memo(function JapaneseText({
       accessibilityLanguage="ja-JP"
       style={[styles.root, style]}
     >
-      <View
-        aria-hidden
-        style={selectStyles(styles, 'line', {
-          centered: align === 'center',
-          spaced: !hasFuriganaRow,
-        })}
-      >
-        {words.map((stacks, wordIndex) => (
-          <View key={wordIndex} style={[styles.word, { minHeight }]}>
-            {stacks.map((stack, stackIndex) => (
-              <FuriganaStack
-                key={stackIndex}
-                stack={stack}
-                size={size}
-                color={color}
-                highlightTone={highlightTone}
-              />
+      <View aria-hidden style={rowStyle}>
+        {groupPhrases(words).map((phrase, phraseIndex) => (
+          <View key={phraseIndex} style={[rowStyle, styles.phrase]}>
+            {phrase.map((stacks, wordIndex) => (
+              <View key={wordIndex} style={[styles.word, { minHeight }]}>
+                {stacks.map((stack, stackIndex) => (
+                  <FuriganaStack
+                    key={stackIndex}
+                    stack={stack}
+                    size={size}
+                    color={color}
+                    highlightTone={highlightTone}
+                  />
+                ))}
+              </View>
             ))}
           </View>
         ))}
@@ -91,12 +97,13 @@ export const JapaneseText = memo(function JapaneseText({
   );
 });
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   root: { flexShrink: 1, gap: SPACING.xxs },
-  line: { alignItems: 'flex-end', flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xxs },
+  row: { alignItems: 'flex-end', flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xxs },
   centered: { justifyContent: 'center' },
   spaced: { rowGap: SPACING.xs },
-  // A word wraps internally only when it is wider than the whole line.
+  // A phrase, and then a word, wraps internally only when it is wider than the whole line.
+  phrase: { flexShrink: 1 },
   word: {
     alignContent: 'flex-end',
     alignItems: 'flex-end',
@@ -104,4 +111,4 @@ const useStyles = createStyles(() => ({
     flexShrink: 1,
     flexWrap: 'wrap',
   },
-}));
+});

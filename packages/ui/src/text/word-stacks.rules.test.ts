@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildWordStacks } from './word-stacks.rules';
+import { buildWordStacks, groupPhrases } from './word-stacks.rules';
 
 it('splits kana at the edges of a highlight', () => {
   const stacks = buildWordStacks('カードを払います。', null, [{ start: 3, end: 4 }]).flat();
@@ -30,4 +30,18 @@ it('keeps the text without readings when kana does not align', () => {
 
   expect(stacks.map(({ text }) => text).join('')).toBe('袋をください');
   expect(stacks.filter(({ reading }) => reading !== null)).toEqual([]);
+});
+
+it('groups a compound and a verb with its auxiliary into phrases', () => {
+  const words = buildWordStacks(
+    'はい、ポイントカードをお願いします。',
+    'はい、 ポイント カード を おねがい します。',
+    [],
+  );
+
+  const phraseTexts = groupPhrases(words).map((phrase) =>
+    phrase.flat().reduce((phraseText, { text }) => phraseText + text, ''),
+  );
+
+  expect(phraseTexts).toEqual(['はい、', 'ポイントカードを', 'お願いします。']);
 });

@@ -2,6 +2,7 @@ import {
   alignFurigana,
   type FuriganaSegment,
   type FuriganaWord,
+  isBoundPair,
   splitJapaneseWords,
   type TextRange,
 } from '@tabimikan/core';
@@ -46,6 +47,18 @@ export function buildWordStacks(
     });
   });
   return wordStacks;
+}
+
+/** Groups the words that should stay on one line. */
+export function groupPhrases(words: readonly TextStack[][]): TextStack[][][] {
+  const wordTexts = words.map((stacks) => stacks.map(({ text }) => text).join(''));
+  const phrases: TextStack[][][] = [];
+  words.forEach((word, index) => {
+    const isBound = isBoundPair(wordTexts[index - 1] ?? '', wordTexts[index] ?? '');
+    if (isBound) phrases.at(-1)?.push(word);
+    else phrases.push([word]);
+  });
+  return phrases;
 }
 
 function positionSegments(words: readonly FuriganaWord[]): PositionedSegment[] {

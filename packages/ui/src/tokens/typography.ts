@@ -18,6 +18,13 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Large type follows the system text size only this far, so that a short title keeps one line. */
+export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  hero: 1.3,
+  display: 1.35,
+  title: 1.6,
+};
+
 export const JAPANESE_TYPOGRAPHY = {
   small: { text: { fontSize: 13, lineHeight: 19 }, reading: { fontSize: 9, lineHeight: 11 } },
   medium: { text: { fontSize: 16, lineHeight: 22 }, reading: { fontSize: 10, lineHeight: 12 } },
