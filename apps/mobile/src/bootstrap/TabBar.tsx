@@ -16,7 +16,7 @@ import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { UserCircleIcon } from 'phosphor-react-native/src/icons/UserCircle';
 import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BOOTSTRAP_STRINGS } from './bootstrap.strings';
 
 const TABS = [
@@ -25,11 +25,22 @@ const TABS = [
   { name: 'Profile', icon: UserCircleIcon },
 ] as const;
 
+const MAX_LABEL_FONT_SCALE = 1.4;
+/** VoiceOver ignores the `tablist` role, and Android rejects `tabbar`. */
+const CAPSULE_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 /** Floats over the tab screens, which pad their content by `useBottomTabBarHeight()`. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { background } = useColors();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+
+  // `useScrollToTop` in the focused screen listens for `tabPress`.
+  function handleTabPress(name: string): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
 
   return (
     <View
@@ -41,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         locations={[0, 0.6]}
         style={styles.fade}
       />
-      <View role="tablist" style={styles.capsule}>
+      <View accessibilityRole={CAPSULE_ROLE} style={styles.capsule}>
         {TABS.map(({ name, icon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'brandText' : 'textTertiary';
@@ -51,11 +62,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isSelected}
               color={isSelected ? 'brandTint' : null}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => handleTabPress(name)}
               style={styles.tab}
             >
               <AppIcon icon={icon} size={24} color={color} weight="fill" />
-              <AppText variant="label" weight="bold" color={color} maxFontSizeMultiplier={1.4}>
+              <AppText
+                variant="label"
+                weight="bold"
+                color={color}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
                 {BOOTSTRAP_STRINGS.tabs[name]}
               </AppText>
             </PressableSurface>

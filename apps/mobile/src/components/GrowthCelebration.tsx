@@ -77,14 +77,14 @@ function CelebrationContent({
           isPaused={false}
         />
         <FadeInView delayMs={CAPTION_DELAY_MS} style={styles.caption}>
+          <AppText variant="caption" weight="bold" color="brandText">
+            {GROWTH_STRINGS.formatThreshold(MIN_POINTS_BY_STAGE[stage])}
+          </AppText>
           <AppText role="heading" variant="display" align="center">
             {title}
           </AppText>
           <AppText color="textSecondary" align="center">
-            {GROWTH_STRINGS.formatMessage(
-              MIN_POINTS_BY_STAGE[stage],
-              GROWTH_STRINGS.messages[stage],
-            )}
+            {GROWTH_STRINGS.messages[stage]}
           </AppText>
           <Card style={styles.trackCard}>
             <StageTrack stage={stage} size="large" />

@@ -10,12 +10,12 @@ export const GROWTH_STRINGS = {
   } satisfies Record<MascotStage, string>,
   messages: {
     0: '它在土里等你开口。',
-    1: '它探出头来听你说日语了。',
-    2: '你练过的话都长成了叶子。',
+    1: '它探出头来听你说话了。',
+    2: '练过的话都长成了叶子。',
     3: '再晒晒太阳就熟了。',
-    4: '它准备好和你一起出发了。',
+    4: '它准备好和你出发了。',
   } satisfies Record<MascotStage, string>,
-  formatMessage: (points: number, message: string): string => `成长值达到 ${points}，${message}`,
+  formatThreshold: (points: number): string => `成长值达到 ${points}`,
   formatTrackLabel: (stageNumber: number, stageCount: number): string =>
     `成长阶段：第 ${stageNumber} 阶段，共 ${stageCount} 个阶段`,
 };

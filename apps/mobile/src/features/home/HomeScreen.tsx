@@ -1,7 +1,7 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { Screen, SPACING } from '@tabimikan/ui';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GrowthCelebration } from '../../components/GrowthCelebration';
@@ -10,10 +10,11 @@ import { useGrowthCelebration } from '../../state/progress/useGrowthCelebration'
 import { AccessCard } from './components/AccessCard';
 import { ContinueCard } from './components/ContinueCard';
 import { HomeHeader } from './components/HomeHeader';
-import { MascotScene } from './components/MascotScene';
+import { MASCOT_BOTTOM, MascotScene } from './components/MascotScene';
 import { Shortcuts } from './components/Shortcuts';
 import { HOME_STRINGS } from './home.strings';
 import { useHome } from './useHome';
+import { useScrollVisibility } from './useScrollVisibility';
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const home = useHome();
@@ -21,17 +22,28 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
+  const mascotVisibility = useScrollVisibility(MASCOT_BOTTOM);
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <Screen style={{ paddingTop: insets.top }}>
       <ScrollView
+        ref={scrollViewRef}
+        testID="home-scroll-view"
+        scrollEventThrottle={16}
+        onScroll={mascotVisibility.onScroll}
         contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + SPACING.xs }]}
       >
         <HomeHeader
           dayPeriod={home.dayPeriod}
           onSearch={() => navigation.navigate('Phrasebook', { shouldFocusSearch: true })}
         />
-        <MascotScene points={home.points} isPaused={!isFocused || growth.stage !== null} />
+        <MascotScene
+          points={home.points}
+          isPaused={!isFocused || !mascotVisibility.isVisible || growth.stage !== null}
+          onLayout={mascotVisibility.onLayout}
+        />
         <ContinueCard
           suggestions={home.suggestions}
           onOpen={(subSceneId) => navigation.navigate('SubScene', { subSceneId })}

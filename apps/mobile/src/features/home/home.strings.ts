@@ -44,7 +44,7 @@ export const HOME_STRINGS = {
   },
   suggestions: {
     first: '从这里开始',
-    active: '对话还没结束，接着聊',
+    active: '对话还没结束',
     last: '继续上次',
     essential: '下一个必练',
     unpracticed: '试试新场景',

@@ -1,6 +1,7 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
 import { AppText, NumberText, Screen, SPACING } from '@tabimikan/ui';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabScreenProps } from '../../platform/routes';
@@ -15,10 +16,13 @@ export function LevelsScreen({ navigation }: TabScreenProps<'Levels'>): ReactEle
   const progress = useProgress();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
 
   return (
     <Screen style={{ paddingTop: insets.top }}>
       <ScrollView
+        ref={scrollViewRef}
         contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + SPACING.md }]}
       >
         <View style={styles.header}>

@@ -31,7 +31,9 @@ test('groups consecutive lines under their numbered task', () => {
 });
 
 test('marks a learner line as an alternative only after a learner line of the same task', () => {
-  const alternatives = sections.flatMap(({ entries }) => entries).filter((e) => e.isAlternative);
+  const alternatives = sections
+    .flatMap(({ entries }) => entries)
+    .filter(({ isAlternative }) => isAlternative);
 
   expect(alternatives.map(({ lineIndex }) => lineIndex)).toEqual([2]);
 });

@@ -1,5 +1,5 @@
 import { FREE_SESSIONS_PER_DAY } from '@tabimikan/core';
-import { AppIcon, AppText, Card, SPACING } from '@tabimikan/ui';
+import { AppIcon, AppText, Card, SPACING, useIsNarrowLayout } from '@tabimikan/ui';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { InfinityIcon } from 'phosphor-react-native/src/icons/Infinity';
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
@@ -10,6 +10,9 @@ import { HOME_STRINGS } from '../home.strings';
 
 const STRINGS = HOME_STRINGS.access;
 const ICON_SIZE = 28;
+const MIN_WIDTH_FOR_TICKETS = 310;
+/** The locked card also holds a caret. */
+const MIN_WIDTH_FOR_USED_TICKETS = 340;
 
 interface AccessCardProps {
   access: PracticeAccess;
@@ -57,7 +60,11 @@ function Labels({ title, detail }: { title: string; detail: string }): ReactElem
   );
 }
 
-function Tickets({ remainingCount }: { remainingCount: number }): ReactElement {
+function Tickets({ remainingCount }: { remainingCount: number }): ReactElement | null {
+  const isNarrow = useIsNarrowLayout(
+    remainingCount > 0 ? MIN_WIDTH_FOR_TICKETS : MIN_WIDTH_FOR_USED_TICKETS,
+  );
+  if (isNarrow) return null;
   return (
     <View style={styles.tickets}>
       {Array.from({ length: FREE_SESSIONS_PER_DAY }, (_, index) => (

@@ -10,6 +10,7 @@ import {
   PressableSurface,
   RADIUS,
   SPACING,
+  useIsNarrowLayout,
 } from '@tabimikan/ui';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import type { ReactElement } from 'react';
@@ -18,6 +19,8 @@ import { LevelIcon } from '../../../components/LevelIcon';
 import { HOME_STRINGS } from '../home.strings';
 import type { Suggestion } from '../suggestion.rules';
 
+const MIN_WIDTH_FOR_ICON = 300;
+
 interface ContinueCardProps {
   suggestions: (Suggestion & { level: Level })[];
   onOpen: (subSceneId: string) => void;
@@ -25,29 +28,30 @@ interface ContinueCardProps {
 
 export function ContinueCard({ suggestions, onOpen }: ContinueCardProps): ReactElement {
   const styles = useStyles();
-  const [main, next] = suggestions;
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_ICON);
+  const [mainSuggestion, nextSuggestion] = suggestions;
 
   return (
     <Card hasPadding={false}>
-      {main && (
+      {mainSuggestion && (
         <PressableSurface
           aria-label={[
-            HOME_STRINGS.suggestions[main.kind],
-            main.subScene.titleZh,
-            HOME_STRINGS.formatLevel(main.level),
+            HOME_STRINGS.suggestions[mainSuggestion.kind],
+            mainSuggestion.subScene.titleZh,
+            HOME_STRINGS.formatLevel(mainSuggestion.level),
           ].join('，')}
           pressedColor="surfacePressed"
-          onPress={() => onOpen(main.subScene.id)}
+          onPress={() => onOpen(mainSuggestion.subScene.id)}
           style={styles.row}
         >
-          <LevelIcon level={main.level} size={56} />
+          {!isNarrow && <LevelIcon level={mainSuggestion.level} />}
           <View style={styles.labels}>
             <AppText variant="label" weight="bold" color="brandText">
-              {HOME_STRINGS.suggestions[main.kind]}
+              {HOME_STRINGS.suggestions[mainSuggestion.kind]}
             </AppText>
-            <AppText variant="heading">{main.subScene.titleZh}</AppText>
+            <AppText variant="heading">{mainSuggestion.subScene.titleZh}</AppText>
             <AppText variant="caption" color="textTertiary">
-              {HOME_STRINGS.formatLevel(main.level)}
+              {HOME_STRINGS.formatLevel(mainSuggestion.level)}
             </AppText>
           </View>
           <View style={styles.arrow}>
@@ -55,17 +59,17 @@ export function ContinueCard({ suggestions, onOpen }: ContinueCardProps): ReactE
           </View>
         </PressableSurface>
       )}
-      {next && (
+      {nextSuggestion && (
         <>
           <Divider isInset />
           <ListRow
-            title={next.subScene.titleZh}
+            title={nextSuggestion.subScene.titleZh}
             leading={
               <AppText variant="label" weight="bold" color="brandText" style={styles.nextLabel}>
-                {HOME_STRINGS.suggestions[next.kind]}
+                {HOME_STRINGS.suggestions[nextSuggestion.kind]}
               </AppText>
             }
-            onPress={() => onOpen(next.subScene.id)}
+            onPress={() => onOpen(nextSuggestion.subScene.id)}
           />
         </>
       )}

@@ -1,5 +1,5 @@
 import { getStage } from '@tabimikan/core';
-import { AppText, Card, NumberText, ProgressBar, SPACING } from '@tabimikan/ui';
+import { AppText, Card, NumberText, ProgressBar, SPACING, useIsNarrowLayout } from '@tabimikan/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StageTrack } from '../../../components/StageTrack';
@@ -11,6 +11,7 @@ const STRINGS = HOME_STRINGS.mascot;
 export function GrowthPanel({ points }: { points: number }): ReactElement {
   const stage = getStage(points);
   const goal = getStageGoal(points);
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card style={styles.panel}>
@@ -26,7 +27,7 @@ export function GrowthPanel({ points }: { points: number }): ReactElement {
         <AppText variant="caption" color="textSecondary">
           {goal ? STRINGS.formatGoal(goal) : STRINGS.lastStage}
         </AppText>
-        <StageTrack stage={stage} size="small" />
+        {!isNarrow && <StageTrack stage={stage} size="small" />}
       </View>
     </Card>
   );

@@ -16,18 +16,13 @@ export function CompletionCard({ status }: { status: CompletionStatus }): ReactE
       tone={tone}
       icon={SealCheckIcon}
       title={PREVIEW_STRINGS.completion[status]}
+      message={isRepeated ? PREVIEW_STRINGS.alreadyAwarded : undefined}
       trailing={
-        <AppText
-          variant="caption"
-          weight={isRepeated ? 'regular' : 'bold'}
-          color={TONES[tone].text}
-          align="right"
-          style={styles.points}
-        >
-          {isRepeated
-            ? PREVIEW_STRINGS.alreadyAwarded
-            : PREVIEW_STRINGS.formatPoints(PREVIEW_POINTS)}
-        </AppText>
+        !isRepeated && (
+          <AppText variant="caption" weight="bold" color={TONES[tone].text}>
+            {PREVIEW_STRINGS.formatPoints(PREVIEW_POINTS)}
+          </AppText>
+        )
       }
       style={styles.card}
     />
@@ -36,5 +31,4 @@ export function CompletionCard({ status }: { status: CompletionStatus }): ReactE
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.button, minHeight: 54, paddingHorizontal: SPACING.card },
-  points: { flexShrink: 1 },
 });

@@ -1,10 +1,20 @@
 import type { SubScene } from '@tabimikan/core';
-import { AppText, Badge, Card, Divider, SectionHeader, SPACING } from '@tabimikan/ui';
+import {
+  AppText,
+  Badge,
+  Card,
+  Divider,
+  SectionHeader,
+  SPACING,
+  useIsNarrowLayout,
+} from '@tabimikan/ui';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DialogueSection } from '../dialogue.rules';
 import { PREVIEW_STRINGS } from '../preview.strings';
 import { DialogueLine } from './DialogueLine';
+
+const MIN_WIDTH_FOR_INLINE_BADGE = 300;
 
 interface DialogueCardProps {
   subScene: SubScene;
@@ -22,6 +32,7 @@ export function DialogueCard({
   playingIndex,
   onLinePlay,
 }: DialogueCardProps): ReactElement {
+  const isNarrow = useIsNarrowLayout(MIN_WIDTH_FOR_INLINE_BADGE);
   const tasklessTitle = isLast ? PREVIEW_STRINGS.closingTitle : PREVIEW_STRINGS.interludeTitle;
   return (
     <>
@@ -30,6 +41,7 @@ export function DialogueCard({
         trailing={
           task && <Badge label={PREVIEW_STRINGS.formatTaskNumber(task.number)} tone="brand" />
         }
+        style={isNarrow && styles.stackedHeader}
       />
       <Card hasPadding={false}>
         {entries.map(({ line, lineIndex, isAlternative }, index) => (
@@ -61,6 +73,7 @@ function AlternativeDivider(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  stackedHeader: { alignItems: 'flex-start', flexDirection: 'column-reverse', gap: SPACING.xs },
   alternative: {
     flexDirection: 'row',
     gap: SPACING.sm,

@@ -1,16 +1,20 @@
 import type { PreviewLine, SubScene } from '@tabimikan/core';
-import { AppText, Callout, createStyles, JapaneseText, selectStyles, SPACING } from '@tabimikan/ui';
+import {
+  AppText,
+  Callout,
+  createStyles,
+  JapaneseText,
+  selectStyles,
+  SPACING,
+  useIsNarrowLayout,
+} from '@tabimikan/ui';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BookmarkButton } from '../../../components/BookmarkButton';
-import { CircleMarker } from '../../../components/CircleMarker';
-import { RolePortrait } from '../../../components/RolePortrait';
 import { SpeakButton } from '../../../components/speech/SpeakButton';
 import { useBookmark } from '../../../state/bookmarks/useBookmark';
 import { useSetting } from '../../../state/settings/useSetting';
-import { PREVIEW_STRINGS } from '../preview.strings';
-
-const AVATAR_SIZE = 32;
+import { Speaker } from './Speaker';
 
 interface DialogueLineProps {
   subScene: SubScene;
@@ -31,7 +35,7 @@ export const DialogueLine = memo(function DialogueLine({
   const showRomaji = useSetting('showRomaji');
   const bookmark = useBookmark(line);
   const viewRef = useRef<View>(null);
-  const isLearner = line.speaker === 'learner';
+  const isNarrow = useIsNarrowLayout();
 
   useEffect(() => {
     if (isPlaying && viewRef.current !== null) onPlay(viewRef.current);
@@ -42,22 +46,10 @@ export const DialogueLine = memo(function DialogueLine({
       ref={viewRef}
       testID={isPlaying ? 'playing-line' : undefined}
       collapsable={false}
-      style={selectStyles(styles, 'line', { playing: isPlaying })}
+      style={selectStyles(styles, 'line', { stackedLine: isNarrow, playing: isPlaying })}
     >
-      <View
-        accessible
-        role="img"
-        aria-label={PREVIEW_STRINGS.formatSpeaker(
-          isLearner ? PREVIEW_STRINGS.learner : subScene.aiRoleZh,
-        )}
-      >
-        {isLearner ? (
-          <CircleMarker content={PREVIEW_STRINGS.learner} tone="brand" size={AVATAR_SIZE} />
-        ) : (
-          <RolePortrait portrait={subScene.portrait} size={AVATAR_SIZE} />
-        )}
-      </View>
-      <View style={styles.body}>
+      <Speaker subScene={subScene} speaker={line.speaker} hasName={isNarrow} />
+      <View style={!isNarrow && styles.body}>
         <JapaneseText ja={line.ja} kana={line.kana} showRomaji={showRomaji} />
         <View style={styles.meaningRow}>
           <AppText color="textSecondary" style={styles.meaning}>
@@ -83,6 +75,8 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.card,
     paddingTop: SPACING.card,
   },
+  // The speaker moves above the line, which then has the whole width.
+  stackedLine: { alignItems: 'stretch', flexDirection: 'column', gap: SPACING.xs },
   playing: { backgroundColor: colors.brandTint },
   body: { flex: 1 },
   // The actions move under a meaning that needs the whole width.

@@ -13,10 +13,11 @@ import { PREVIEW_STRINGS } from '../preview.strings';
 
 /** The sections after the dialogue: key phrases, common mistakes and tips. */
 export const StudyNotes = memo(function StudyNotes({
-  subScene: { keyPhrases, commonMistakes, tasks, tipsZh },
+  subScene: { previewLines, keyPhrases, commonMistakes, tasks, tipsZh },
 }: {
   subScene: SubScene;
 }): ReactElement {
+  const translatedLines = [...previewLines, ...keyPhrases];
   return (
     <>
       {keyPhrases.length > 0 && <KeyPhraseSection phrases={keyPhrases} />}
@@ -25,7 +26,12 @@ export const StudyNotes = memo(function StudyNotes({
         commonMistakes
           .filter(({ taskId }) => taskId === id)
           .map((mistake) => (
-            <MistakeCard key={mistake.original} mistake={mistake} promptZh={promptZh} />
+            <MistakeCard
+              key={mistake.original}
+              mistake={mistake}
+              promptZh={promptZh}
+              translationZh={translatedLines.find(({ ja }) => ja === mistake.better)?.zh ?? null}
+            />
           )),
       )}
       {tipsZh.length > 0 && <TipSection tipsZh={tipsZh} />}
@@ -64,12 +70,18 @@ function KeyPhrase({ phrase }: { phrase: Phrase }): ReactElement {
 interface MistakeCardProps {
   mistake: CommonMistake;
   promptZh: string;
+  /** Null unless the better line is also a dialogue line or a key phrase. */
+  translationZh: string | null;
 }
 
-function MistakeCard({ mistake, promptZh }: MistakeCardProps): ReactElement {
+function MistakeCard({ mistake, promptZh, translationZh }: MistakeCardProps): ReactElement {
   const showRomaji = useSetting('showRomaji');
-  // A better line has no translation, so its task stands as the bookmark's meaning.
-  const bookmark = useBookmark({ ja: mistake.better, kana: mistake.betterKana, zh: promptZh });
+  const usageZh = PREVIEW_STRINGS.formatMistakeTask(promptZh);
+  const bookmark = useBookmark({
+    ja: mistake.better,
+    kana: mistake.betterKana,
+    zh: translationZh ?? usageZh,
+  });
   return (
     <CorrectionCard
       correction={mistake}
@@ -78,7 +90,7 @@ function MistakeCard({ mistake, promptZh }: MistakeCardProps): ReactElement {
     >
       <View style={styles.mistakeFooter}>
         <AppText variant="label" color="textTertiary" style={styles.mistakeTask}>
-          {PREVIEW_STRINGS.formatMistakeTask(promptZh)}
+          {usageZh}
         </AppText>
         <BookmarkButton {...bookmark} />
       </View>
