@@ -18,6 +18,11 @@ export function runStep(page: Page, step: GalleryStep): Promise<void> {
       return page.locator('input:visible, textarea:visible').last().fill(step.text);
     case 'scroll-to-end':
       return scrollToEnd(page);
+    case 'scroll-to-label':
+      return page
+        .getByLabel(step.label)
+        .first()
+        .evaluate((element) => element.scrollIntoView({ block: 'center' }));
     case 'wait-for-text':
       return page.getByText(step.text).filter({ visible: true }).first().waitFor();
     case 'wait':

@@ -1,9 +1,10 @@
 import type { GalleryState } from './gallery-state';
-import { BROWSE_STATES } from './states/browse.states';
 import { HOME_STATES } from './states/home.states';
+import { LEVELS_STATES } from './states/levels.states';
 import { PAYWALL_STATES } from './states/paywall.states';
 import { PHRASEBOOK_STATES } from './states/phrasebook.states';
 import { PRACTICE_STATES } from './states/practice.states';
+import { PREVIEW_STATES } from './states/preview.states';
 import { PROFILE_STATES } from './states/profile.states';
 import { RESULT_STATES } from './states/result.states';
 import { REVIEW_STATES } from './states/review.states';
@@ -16,7 +17,8 @@ const CRASH_STATE: GalleryState = {
 
 export const GALLERY_STATES: GalleryState[] = [
   ...HOME_STATES,
-  ...BROWSE_STATES,
+  ...LEVELS_STATES,
+  ...PREVIEW_STATES,
   ...SUB_SCENE_STATES,
   ...PRACTICE_STATES,
   ...RESULT_STATES,

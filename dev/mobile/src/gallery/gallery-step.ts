@@ -3,6 +3,7 @@ export type GalleryStep =
   | { kind: 'tap'; label: string }
   | { kind: 'type'; text: string }
   | { kind: 'scroll-to-end' }
+  | { kind: 'scroll-to-label'; label: string }
   | { kind: 'wait-for-text'; text: string }
   | { kind: 'wait'; durationMs: number };
 
