@@ -8,6 +8,6 @@ module.exports = {
   scheme: 'tabimikan-dev',
   platforms: [...productionConfig.platforms, 'web'],
   ios: { ...productionConfig.ios, bundleIdentifier: BUNDLE_ID },
-  android: { ...productionConfig.android, package: BUNDLE_ID },
+  android: { ...productionConfig.android, package: BUNDLE_ID, allowBackup: false },
   web: { name: '旅橘日语', lang: 'zh-CN', favicon: productionConfig.icon },
 };

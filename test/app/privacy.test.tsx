@@ -29,6 +29,12 @@ function listDocumentPaths(device: TestDevice, uid: string) {
     .map(([path]) => path);
 }
 
+function getRetentionHours(device: TestDevice, collection: string) {
+  const entry = [...device.server.documents].find(([path]) => path.includes(`${collection}/`));
+  const { expiresAt } = z.object({ expiresAt: z.coerce.date() }).parse(entry?.[1]);
+  return differenceInHours(expiresAt, device.clock.now());
+}
+
 async function confirmDeletion() {
   await pressButton('删除账号和服务器数据');
   await pressButton('确认删除');
@@ -131,21 +137,26 @@ test("the privacy policy states the server's retention periods and the AI provid
   const device = await createPracticingDevice();
   const sessionId = device.launchRuntime().currentSession.getActiveSession()?.id ?? '';
   await device.services.backend.call('reportReply', { sessionId, turnIndex: 0, reason: 'other' });
-  function getRetentionDays(collection: string) {
-    const entry = [...device.server.documents].find(([path]) => path.includes(`/${collection}/`));
-    const { expiresAt } = z.object({ expiresAt: z.coerce.date() }).parse(entry?.[1]);
-    return differenceInHours(expiresAt, device.clock.now()) / 24;
-  }
 
   await renderApp(device, { name: 'LegalDocument', params: { documentId: 'privacy' } });
 
   for (const pattern of [
-    `AI 的回复.*保留 ${getRetentionDays('sessions')} 天`,
-    `举报原因，保留 ${getRetentionDays('reports')} 天`,
+    `AI 的回复.*保留 ${getRetentionHours(device, 'sessions') / 24} 天`,
+    `举报原因，保留 ${getRetentionHours(device, 'reports') / 24} 天`,
     `^${device.services.operator.aiProviderName}$`,
   ]) {
     expect(screen.getByText(new RegExp(pattern))).toBeOnTheScreen();
   }
+});
+
+test('the privacy policy states how long a deleted uid stays on record', async () => {
+  const device = createTestDevice();
+  await device.services.backend.call('deleteUserData', {});
+  const retentionHours = getRetentionHours(device, 'tombstones');
+
+  await renderApp(device, { name: 'LegalDocument', params: { documentId: 'privacy' } });
+
+  expect(screen.getByText(new RegExp(`再保留 ${retentionHours} 小时`))).toBeOnTheScreen();
 });
 
 describe('About', () => {
