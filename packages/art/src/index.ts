@@ -1,3 +1,4 @@
+export { default as APP_ICON } from '../generated/icons/icon.png';
 export * from './animations';
 export type { LottieAnimation } from './lottie-animation';
 export * from './level-images';

@@ -18,6 +18,7 @@ export function EmptyPage({ pose, ...emptyStateProps }: EmptyPageProps): ReactEl
   return (
     <ScrollView
       alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
     >
       <EmptyState

@@ -6,20 +6,13 @@ import {
   RADIUS,
   selectStyles,
   SPACING,
+  useIsNarrowLayout,
 } from '@tabimikan/ui';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BookmarkButton, type BookmarkButtonProps } from './BookmarkButton';
 import { PHRASE_STRINGS } from './phrase.strings';
 import { SpeakButton } from './speech/SpeakButton';
-
-const MIN_WIDTH_FOR_ACTION_ROW = 350;
 
 interface PhraseRowProps {
   line: JapaneseLine;
@@ -42,8 +35,7 @@ export function PhraseRow({
   children,
   style,
 }: PhraseRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ACTION_ROW;
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={[styles.row, style]}>
@@ -51,7 +43,7 @@ export function PhraseRow({
         {/* A sibling of the text, because a button hides its children from screen readers. */}
         {onDisplay && (
           <PressableSurface
-            aria-label={PHRASE_STRINGS.getDisplayLabel(line.zh)}
+            aria-label={PHRASE_STRINGS.formatDisplayLabel(line.zh)}
             pressedColor="surfacePressed"
             onPress={onDisplay}
             style={styles.displayTarget}

@@ -1,5 +1,5 @@
 export const PHRASE_STRINGS = {
   addBookmark: '收藏',
   removeBookmark: '取消收藏',
-  getDisplayLabel: (meaning: string) => `全屏出示：${meaning}`,
+  formatDisplayLabel: (meaning: string) => `全屏出示：${meaning}`,
 } as const;

@@ -43,10 +43,12 @@ export function CorrectionsScreen({ navigation }: ScreenProps<'Corrections'>): R
               onStartReview={() => navigation.navigate('Review')}
             />
           }
+          ListHeaderComponentStyle={styles.banner}
           renderSectionHeader={({ section: { title, level } }) => (
             <SectionHeader
               title={title}
               leading={level && <LevelIcon level={level} size={28} />}
+              trailing={level?.titleZh}
               style={styles.sectionHeader}
             />
           )}
@@ -61,5 +63,6 @@ export function CorrectionsScreen({ navigation }: ScreenProps<'Corrections'>): R
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.gutter },
-  sectionHeader: { paddingBottom: SPACING.gap },
+  banner: { paddingBottom: SPACING.sm },
+  sectionHeader: { flexWrap: 'wrap', paddingBottom: SPACING.gap, rowGap: 0 },
 });

@@ -40,9 +40,8 @@ export function useCorrections(): Corrections {
     for (const { subSceneId, titleZh } of groups) {
       if (page.cardCount >= minCardCount) break;
       const level = catalog.findSubSceneLevel(subSceneId);
-      const title = level === null ? titleZh : `${level.titleZh} · ${titleZh}`;
       const data = corrections.listEntries(subSceneId);
-      page.sections.push({ key: subSceneId, title, level, data });
+      page.sections.push({ key: subSceneId, title: titleZh, level, data });
       page.cardCount += data.length;
     }
     return page;

@@ -6,13 +6,13 @@ import { parseISO } from 'date-fns/parseISO';
 export const HISTORY_STRINGS = {
   title: '练习记录',
   emptyTitle: '还没有练习记录',
-  emptyBody: '练完一段对话，成绩和每句话都会留在这里。',
+  emptyBody: '每次的成绩和对话都会留在这里。',
   emptyAction: '去选一个场景',
   missingTitle: '这条记录打不开了',
-  missingBody: '它可能已经损坏。其他记录和你的进度不受影响。',
+  missingBody: '它可能已经损坏。\n其他记录和你的进度不受影响。',
   outcomes: {
     unfinished: { label: '未完成', message: '这次对话没有练完，所以没有成绩。' },
-    refunded: { label: '已中断', message: '对话因为收不到回复而中断，没有扣次数。' },
+    refunded: { label: '已中断', message: '当时收不到回复，没有扣次数。' },
   },
   refundedDetail: '未扣次数',
   scoreUnit: '分',

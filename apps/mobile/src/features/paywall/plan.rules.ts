@@ -4,7 +4,7 @@ import { PAYWALL_STRINGS } from './paywall.strings';
 const MONTHS_PER_YEAR = 12;
 
 export function formatPeriodPrice({ productId, displayPrice }: Product): string {
-  return PAYWALL_STRINGS.periodPrice(PAYWALL_STRINGS.plans[productId].period, displayPrice);
+  return PAYWALL_STRINGS.formatPeriodPrice(PAYWALL_STRINGS.plans[productId].period, displayPrice);
 }
 
 /** The yearly plan's note is its monthly equivalent, when the store gives an amount. */
@@ -18,5 +18,5 @@ export function getPlanNote({ productId, price, currency }: Product): string {
     currency,
     minimumFractionDigits: Number.isInteger(monthlyPrice) ? 0 : undefined,
   });
-  return PAYWALL_STRINGS.monthlyEquivalent(formatter.format(monthlyPrice));
+  return PAYWALL_STRINGS.formatMonthlyEquivalent(formatter.format(monthlyPrice));
 }

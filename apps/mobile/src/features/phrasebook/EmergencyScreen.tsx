@@ -2,10 +2,10 @@ import { Screen, ScreenHeader } from '@tabimikan/ui';
 import { useMemo, useState, type ReactElement } from 'react';
 import type { ScreenProps } from '../../platform/routes';
 import { useRuntime } from '../../state/runtime.context';
-import { CategoryTabs } from './CategoryTabs';
-import { EmergencyCalls } from './EmergencyCalls';
+import { CategoryTabs } from './components/CategoryTabs';
+import { EmergencyCalls } from './components/EmergencyCalls';
+import { PhraseList } from './components/PhraseList';
 import { EMERGENCY_STRINGS } from './phrasebook.strings';
-import { PhraseList } from './PhraseList';
 import { isLearnerPhrase, listPhrases } from './phrases.rules';
 
 const MOST_URGENT_SUB_SCENE_ID = 'emergency-calling-119';

@@ -11,16 +11,14 @@ import {
 } from '@tabimikan/ui';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { BookmarkButton } from '../../components/BookmarkButton';
 import { SpeakButton } from '../../components/speech/SpeakButton';
 import type { ScreenProps } from '../../platform/routes';
 import { useBookmark } from '../../state/bookmarks/useBookmark';
 import { useSetting } from '../../state/settings/useSetting';
+import { getDisplaySize } from './display.rules';
 import { PHRASEBOOK_STRINGS } from './phrasebook.strings';
-
-/** Above this scale, a word at the display size no longer fits on one line. */
-const MAX_DISPLAY_FONT_SCALE = 1.3;
 
 export function PhraseDisplayScreen({
   navigation,
@@ -29,7 +27,7 @@ export function PhraseDisplayScreen({
   const { line } = route.params;
   const bookmark = useBookmark(line);
   const showRomaji = useSetting('showRomaji');
-  const { fontScale } = useWindowDimensions();
+  const size = getDisplaySize(line.ja.length, useWindowDimensions());
   const [isFlipped, setIsFlipped] = useState(false);
 
   return (
@@ -43,15 +41,15 @@ export function PhraseDisplayScreen({
           <JapaneseText
             ja={line.ja}
             kana={line.kana}
-            size={fontScale > MAX_DISPLAY_FONT_SCALE ? 'large' : 'display'}
+            size={size}
             align="center"
             showRomaji={showRomaji}
           />
         </Card>
         <Card style={styles.meaning}>
-          <View style={styles.meaningText}>
-            <AppText variant="heading">{line.zh}</AppText>
-          </View>
+          <AppText variant="heading" style={styles.meaningText}>
+            {line.zh}
+          </AppText>
           <SpeakButton line={line} />
         </Card>
       </ScrollView>

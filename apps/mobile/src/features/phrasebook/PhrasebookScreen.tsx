@@ -3,10 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import type { ScreenProps } from '../../platform/routes';
+import { PhraseBrowser, PINNED_TAB_ID } from './components/PhraseBrowser';
+import { SearchResults } from './components/SearchResults';
 import { PHRASEBOOK_STRINGS } from './phrasebook.strings';
-import { PhraseBrowser, PINNED_TAB_ID } from './PhraseBrowser';
-import { PhraseEmptyState } from './PhraseEmptyState';
-import { PhraseList } from './PhraseList';
 import { usePhraseSearch } from './usePhraseSearch';
 
 export function PhrasebookScreen({ navigation, route }: ScreenProps<'Phrasebook'>): ReactElement {
@@ -27,24 +26,7 @@ export function PhrasebookScreen({ navigation, route }: ScreenProps<'Phrasebook'
         />
         {search.kind === 'idle' && <PhraseBrowser tabId={tabId} onSelectTab={setTabId} />}
         {search.kind === 'indexing' && <Spinner />}
-        {search.kind === 'results' && (
-          <PhraseList
-            key={search.query}
-            sections={[
-              {
-                title: PHRASEBOOK_STRINGS.getResultsTitle(search.phrases.length),
-                data: search.phrases,
-              },
-            ]}
-            emptyState={
-              <PhraseEmptyState
-                pose="reading"
-                title={PHRASEBOOK_STRINGS.noResultsTitle}
-                body={PHRASEBOOK_STRINGS.noResultsBody}
-              />
-            }
-          />
-        )}
+        {search.kind === 'results' && <SearchResults key={search.query} phrases={search.phrases} />}
       </KeyboardAvoidingView>
     </Screen>
   );

@@ -30,7 +30,7 @@ export function usePhraseSearch(text: string): PhraseSearch {
 
   useEffect(() => {
     if (search.kind !== 'results') return;
-    const message = PHRASEBOOK_STRINGS.getResultsTitle(search.phrases.length);
+    const message = PHRASEBOOK_STRINGS.formatResultsTitle(search.phrases.length);
     const timeoutId = setTimeout(
       () => AccessibilityInfo.announceForAccessibility(message),
       ANNOUNCEMENT_DELAY_MS,

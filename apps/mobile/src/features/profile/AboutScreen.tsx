@@ -1,4 +1,4 @@
-import appIcon from '@tabimikan/art/generated/icons/icon.png';
+import { APP_ICON } from '@tabimikan/art';
 import { AppText, Callout, ListRow, RADIUS, SPACING } from '@tabimikan/ui';
 import Constants from 'expo-constants';
 import { Image } from 'expo-image';
@@ -21,14 +21,14 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
   return (
     <DetailPage title={PROFILE_STRINGS.about} onBack={navigation.goBack}>
       <View style={styles.hero}>
-        <Image aria-hidden source={appIcon} style={styles.icon} />
+        <Image aria-hidden source={APP_ICON} style={styles.icon} />
         <AppText variant="title">{ABOUT_STRINGS.appName}</AppText>
         <AppText color="textSecondary" align="center">
           {ABOUT_STRINGS.tagline}
         </AppText>
         {version !== undefined && (
           <AppText variant="caption" color="textTertiary">
-            {ABOUT_STRINGS.version(version)}
+            {ABOUT_STRINGS.formatVersion(version)}
           </AppText>
         )}
       </View>
@@ -44,7 +44,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
         />
       </RowGroup>
       <AppText variant="label" color="textTertiary" align="center">
-        {ABOUT_STRINGS.operator(operator.name)}
+        {ABOUT_STRINGS.formatOperator(operator.name)}
       </AppText>
     </DetailPage>
   );

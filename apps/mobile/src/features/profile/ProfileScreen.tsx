@@ -7,19 +7,23 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MascotBanner } from '../../components/MascotBanner';
 import type { TabScreenProps } from '../../platform/routes';
 import { useRestorePurchases } from '../../state/entitlement/useRestorePurchases';
 import { PracticeSettings } from './components/PracticeSettings';
 import { ProgressTotals } from './components/ProgressTotals';
 import { ResetProgressRow } from './components/ResetProgressRow';
 import { RowGroup } from './components/RowGroup';
-import { SubscriptionCard } from './components/SubscriptionCard';
 import { PROFILE_STRINGS } from './profile.strings';
+import { useSubscriptionSummary } from './useSubscriptionSummary';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
   const insets = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
   const { isRestoring, restorePurchases } = useRestorePurchases();
+  const subscription = useSubscriptionSummary(() =>
+    navigation.navigate('Paywall', { subSceneId: null }),
+  );
 
   return (
     <Screen style={{ paddingTop: insets.top }}>
@@ -29,9 +33,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
         <AppText role="heading" variant="display">
           {PROFILE_STRINGS.title}
         </AppText>
-        <SubscriptionCard
-          onSubscribe={() => navigation.navigate('Paywall', { subSceneId: null })}
-        />
+        <MascotBanner pose="travel" {...subscription} />
         <ProgressTotals />
         <PracticeSettings />
         <RowGroup>

@@ -12,7 +12,7 @@ export const PROFILE_STRINGS = {
       'unlimited.yearly': '无限练习 · 按年',
     } satisfies Record<ProductId, string>,
     dateFormat: 'yyyy年M月d日',
-    expiryDetail: (date: string) => `本期至 ${date}`,
+    formatExpiryDetail: (date: string) => `本期至 ${date}`,
     renewalDetail: '联网后更新续订状态',
     manage: '管理订阅',
     manageFailed: '没能打开订阅页面，请到应用商店的“订阅”里管理',
@@ -37,7 +37,7 @@ export const PROFILE_STRINGS = {
     row: '重置学习进度',
     title: '重置学习进度？',
     message: '小橘会变回种子，无法撤销。',
-    removed: '关卡进度、小橘的成长值、练习记录和错句本',
+    removed: '关卡进度、成长值、练习记录、错句本和进行中的对话',
     kept: '订阅、设置和收藏的句子',
     confirm: '确认重置',
     done: '已重置，和小橘重新出发吧',
@@ -46,7 +46,7 @@ export const PROFILE_STRINGS = {
   keptLabel: '会保留',
   cancel: '取消',
   contact: '联系我们',
-  mailFailed: (address: string) => `没能打开邮件应用，请写信到 ${address}`,
+  formatMailFailure: (address: string) => `没能打开邮件应用，请写信到 ${address}`,
 } as const;
 
 export const PRIVACY_STRINGS = {
@@ -54,12 +54,12 @@ export const PRIVACY_STRINGS = {
     section: 'AI 对话练习',
     granted: '已同意',
     notGranted: '未同意',
-    description: (providerName: string) =>
+    formatDescription: (providerName: string) =>
       `练习时，你发送的文字会交给 ${providerName} 生成回复和点评。`,
     notGrantedNote: '下次练习前会先征求你的同意。',
     withdraw: '撤回同意',
     title: '撤回同意？',
-    message: '进行中的对话会结束并照常计分。预习和复习不受影响，下次练习前会再问你一次。',
+    message: '进行中的对话会结束并计分。预习和复习不受影响，下次练习前会再问你。',
     confirm: '确认撤回',
     done: '已撤回同意',
   },
@@ -74,11 +74,11 @@ export const PRIVACY_STRINGS = {
   deletion: {
     row: '删除账号和服务器数据',
     title: '删除匿名账号？',
-    message: '删除后无法找回。应用会换用新的匿名账号，并撤回你对 AI 练习的同意。',
+    message: '删除后无法找回。应用会换用新账号，并撤回对 AI 练习的同意。',
     removed: '匿名账号，以及服务器上的对话、举报和练习次数记录',
     kept: '这台手机上的学习进度、练习记录和今天已用的次数。进行中的对话会结束并计分',
     billingTitle: '订阅不会因此取消',
-    billingMessage: '如果你有订阅，它会转到新账号并继续扣费。要停止扣费，请到应用商店取消。',
+    billingMessage: '订阅会转到新账号并继续扣费。不想续订，请到应用商店取消。',
     confirm: '确认删除',
     deleting: '正在删除',
     retry: '再试一次',
@@ -96,11 +96,11 @@ export const PRIVACY_STRINGS = {
 
 export const ABOUT_STRINGS = {
   appName: '旅橘日语',
-  version: (version: string) => `版本 ${version}`,
+  formatVersion: (version: string) => `版本 ${version}`,
   tagline: '把去日本要说的话，先练一遍',
   aiTitle: 'AI 也会出错',
   aiMessage:
     '场景、例句和讲解由 AI 模型编写，练习中的回复、评分和纠错由 AI 即时生成，都可能有错。入境、就医等要紧事，请以官方说明为准。',
   licenses: '开源许可',
-  operator: (name: string) => `由 ${name} 运营`,
+  formatOperator: (name: string) => `由 ${name} 运营`,
 } as const;

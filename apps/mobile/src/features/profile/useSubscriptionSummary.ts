@@ -23,7 +23,7 @@ function getPlanTitle(entitlement: Entitlement): string {
 
 function getExpiryDetail(expiresAt: string | null, now: Date): string {
   if (expiresAt === null || new Date(expiresAt) <= now) return STRINGS.renewalDetail;
-  return STRINGS.expiryDetail(lightFormat(expiresAt, STRINGS.dateFormat));
+  return STRINGS.formatExpiryDetail(lightFormat(expiresAt, STRINGS.dateFormat));
 }
 
 export function useSubscriptionSummary(onSubscribe: () => void): SubscriptionSummary {

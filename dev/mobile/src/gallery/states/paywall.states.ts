@@ -23,6 +23,7 @@ function createPurchaseState(id: string, buy: Billing['buy'], expectedText: stri
 
 export const PAYWALL_STATES: GalleryState[] = [
   { ...LOCKED_STATE, id: 'paywall-plans' },
+  { ...LOCKED_STATE, id: 'paywall-plans-end', steps: [{ kind: 'scroll-to-end' }] },
   { id: 'paywall-free-sessions-left', route: { name: 'Paywall', params: { subSceneId: null } } },
   {
     ...LOCKED_STATE,

@@ -43,10 +43,16 @@ export const PHRASEBOOK_STATES: GalleryState[] = [
   },
   { id: 'phrasebook-no-bookmarks', route: PHRASEBOOK, steps: [{ kind: 'tap', label: '收藏夹' }] },
   { id: 'phrasebook-level', route: PHRASEBOOK, steps: [{ kind: 'tap', label: '抵达日本' }] },
+  { id: 'phrasebook-later-level', route: PHRASEBOOK, steps: [{ kind: 'tap', label: '便利店' }] },
   { id: 'phrasebook-search', route: PHRASEBOOK, steps: createSearchSteps('fukuro', '找到') },
   { id: 'phrasebook-no-results', route: PHRASEBOOK, steps: createSearchSteps('恐龙', '没找到') },
   { id: 'phrase-display-short', route: { name: 'PhraseDisplay', params: { line: SHORT_LINE } } },
   { id: 'phrase-display-long', route: { name: 'PhraseDisplay', params: { line: LONG_LINE } } },
+  {
+    id: 'phrase-display-flipped',
+    route: { name: 'PhraseDisplay', params: { line: SHORT_LINE } },
+    steps: [{ kind: 'tap', label: '倒转给对面看' }],
+  },
   { id: 'emergency-phrases', route: EMERGENCY },
   { id: 'emergency-confirm-call', route: EMERGENCY, steps: [{ kind: 'tap', label: '拨打 119' }] },
   {

@@ -1,10 +1,12 @@
 import type { Runtime } from '@tabimikan/mobile/src/state/runtime';
 import { subDays } from 'date-fns/subDays';
 import type { GalleryState, StackRoute } from '../gallery-state';
+import type { GalleryStep } from '../gallery-step';
 import { buildEntitlement, seedPractice } from '../sample-data';
 
 const PROFILE_ROUTE: StackRoute = { name: 'Tabs', params: { screen: 'Profile' } };
-const PRIVACY_ROUTE: StackRoute = { name: 'PrivacySettings' };
+const PROVIDER_NAME = '示例模型';
+const OPEN_DELETION: GalleryStep = { kind: 'tap', label: '删除账号和服务器数据' };
 
 function seedPractices(runtime: Runtime): void {
   runtime.catalog.subScenes
@@ -12,11 +14,20 @@ function seedPractices(runtime: Runtime): void {
     .forEach(({ id }, index) => seedPractice(runtime, id, 72 + index * 2));
 }
 
-const CONSENTED_STATE: Omit<GalleryState, 'id'> = {
-  route: PRIVACY_ROUTE,
-  overrideServices: ({ operator }) => ({ operator: { ...operator, aiProviderName: '示例模型' } }),
-  seedData: ({ settings }) => settings.changeSettings({ consentedProviderName: '示例模型' }),
-};
+/** Uses no emulator, and cannot delete the uid that the gallery shares with the app. */
+function createPrivacyState(id: string, steps: GalleryStep[] = []): GalleryState {
+  return {
+    id,
+    steps,
+    route: { name: 'PrivacySettings' },
+    seedData: ({ settings }) => settings.changeSettings({ consentedProviderName: PROVIDER_NAME }),
+    overrideServices: ({ identity, operator }) => ({
+      backend: { call: async () => ({ kind: 'failure', reason: 'unreachable' }) },
+      identity: { ...identity, signIn: async () => 'Zk3vQp8LmA2xRt7YbN5cWd9HsE4u' },
+      operator: { ...operator, aiProviderName: PROVIDER_NAME },
+    }),
+  };
+}
 
 export const PROFILE_STATES: GalleryState[] = [
   { id: 'profile-empty', route: PROFILE_ROUTE },
@@ -49,31 +60,21 @@ export const PROFILE_STATES: GalleryState[] = [
     seedData: seedPractices,
     steps: [{ kind: 'tap', label: '重置学习进度' }],
   },
-  { ...CONSENTED_STATE, id: 'privacy-consented' },
-  { id: 'privacy-not-consented', route: PRIVACY_ROUTE },
-  {
-    ...CONSENTED_STATE,
-    id: 'privacy-withdraw-dialog',
-    steps: [{ kind: 'tap', label: '撤回同意' }],
-  },
-  {
-    id: 'privacy-delete-dialog',
-    route: PRIVACY_ROUTE,
-    // Confirming would delete the uid that the gallery shares with the app.
-    devSettings: { connection: 'offline' },
-    steps: [{ kind: 'tap', label: '删除账号和服务器数据' }],
-  },
-  {
-    id: 'privacy-delete-failed',
-    route: PRIVACY_ROUTE,
-    devSettings: { connection: 'server-unreachable' },
-    steps: [
-      { kind: 'tap', label: '删除账号和服务器数据' },
-      { kind: 'tap', label: '确认删除' },
-      { kind: 'wait-for-text', text: '没能确认删除结果' },
-    ],
-  },
+  createPrivacyState('privacy-consented'),
+  { ...createPrivacyState('privacy-not-consented'), seedData: undefined },
+  createPrivacyState('privacy-withdraw-dialog', [{ kind: 'tap', label: '撤回同意' }]),
+  createPrivacyState('privacy-delete-dialog', [OPEN_DELETION]),
+  createPrivacyState('privacy-delete-failed', [
+    OPEN_DELETION,
+    { kind: 'tap', label: '确认删除' },
+    { kind: 'wait-for-text', text: '没能确认删除结果' },
+  ]),
   { id: 'legal-privacy', route: { name: 'LegalDocument', params: { documentId: 'privacy' } } },
+  {
+    id: 'legal-privacy-end',
+    route: { name: 'LegalDocument', params: { documentId: 'privacy' } },
+    steps: [{ kind: 'scroll-to-end' }],
+  },
   { id: 'legal-terms', route: { name: 'LegalDocument', params: { documentId: 'terms' } } },
   { id: 'about', route: { name: 'About' } },
   { id: 'licenses', route: { name: 'Licenses' } },

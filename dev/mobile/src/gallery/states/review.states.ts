@@ -62,8 +62,8 @@ function seedReviewedCards(runtime: Runtime): void {
 }
 
 const seedOneCorrection = seedTurns(CHECKOUT_TURNS.slice(0, 2));
-const REVEAL: GalleryStep = { kind: 'tap', label: '直接看答案' };
-const GRADE: GalleryStep = { kind: 'tap', label: '会了，3 天后再复习' };
+const REVEAL_STEP: GalleryStep = { kind: 'tap', label: '直接看答案' };
+const GRADE_STEP: GalleryStep = { kind: 'tap', label: '会了，3 天后再复习' };
 
 function buildAttemptSteps(text: string): GalleryStep[] {
   return [
@@ -90,7 +90,7 @@ export const REVIEW_STATES: GalleryState[] = [
     seedData: seedSessions,
     steps: [{ kind: 'tap', label: '用语音回答' }],
   },
-  { id: 'review-answer', route: { name: 'Review' }, seedData: seedSessions, steps: [REVEAL] },
+  { id: 'review-answer', route: { name: 'Review' }, seedData: seedSessions, steps: [REVEAL_STEP] },
   {
     id: 'review-match',
     route: { name: 'Review' },
@@ -107,7 +107,7 @@ export const REVIEW_STATES: GalleryState[] = [
     id: 'review-done',
     route: { name: 'Review' },
     seedData: seedTurns(CHECKOUT_TURNS),
-    steps: [REVEAL, GRADE, REVEAL, GRADE],
+    steps: [REVEAL_STEP, GRADE_STEP, REVEAL_STEP, GRADE_STEP],
   },
   { id: 'history-empty', route: { name: 'History' } },
   { id: 'history-filled', route: { name: 'History' }, seedData: seedSessions },
@@ -115,6 +115,12 @@ export const REVIEW_STATES: GalleryState[] = [
     id: 'transcript-scored',
     route: { name: 'Transcript', params: { historyIndex: 4 } },
     seedData: seedSessions,
+  },
+  {
+    id: 'transcript-end',
+    route: { name: 'Transcript', params: { historyIndex: 4 } },
+    seedData: seedSessions,
+    steps: [{ kind: 'scroll-to-end' }],
   },
   {
     id: 'transcript-refunded',

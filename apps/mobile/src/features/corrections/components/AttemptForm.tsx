@@ -1,7 +1,5 @@
-import { MAX_LEARNER_TEXT_LENGTH } from '@tabimikan/core';
 import {
   AppText,
-  BottomBar,
   Button,
   createStyles,
   FONT_FAMILY,
@@ -19,6 +17,9 @@ import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { REVIEW_STRINGS as STRINGS } from '../corrections.strings';
 import { useAttempt } from '../useAttempt';
+import { ReviewBar } from './ReviewBar';
+
+const MAX_INPUT_FONT_SCALE = 1.6;
 
 interface AttemptFormProps {
   /** `attempt` is empty when the learner asks for the answer without trying. */
@@ -40,7 +41,7 @@ export function AttemptForm({ onSubmit, isCompact }: AttemptFormProps): ReactEle
   };
 
   return (
-    <BottomBar>
+    <ReviewBar>
       {!isCompact && (
         <AppText
           variant="caption"
@@ -59,23 +60,29 @@ export function AttemptForm({ onSubmit, isCompact }: AttemptFormProps): ReactEle
           onSubmitEditing={hasText ? submitAction.onPress : undefined}
           placeholder={STRINGS.attemptPlaceholder}
           placeholderTextColor={colors.textTertiary}
-          maxLength={MAX_LEARNER_TEXT_LENGTH}
           autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
           enterKeyHint="done"
           selectionColor={colors.brand}
           style={styles.input}
         />
-        <IconButton
-          icon={isListening ? StopIcon : MicrophoneIcon}
-          iconWeight="fill"
-          label={isListening ? STRINGS.stopDictation : STRINGS.startDictation}
-          variant={isListening ? 'brand' : 'tint'}
-          onPress={isListening ? attempt.stopDictation : attempt.startDictation}
-        />
-        {isCompact && <Button {...submitAction} label={STRINGS.check} size="small" />}
+        {isCompact && hasText && !isListening ? (
+          <Button {...submitAction} size="small" />
+        ) : (
+          <IconButton
+            icon={isListening ? StopIcon : MicrophoneIcon}
+            iconWeight="fill"
+            label={isListening ? STRINGS.stopDictation : STRINGS.startDictation}
+            variant={isListening ? 'brand' : 'tint'}
+            onPress={isListening ? attempt.stopDictation : attempt.startDictation}
+          />
+        )}
       </View>
       {!isCompact && <Button {...submitAction} />}
-    </BottomBar>
+    </ReviewBar>
   );
 }
 

@@ -1,8 +1,9 @@
-import { AppText, BottomBar, PressableSurface, RADIUS, SPACING } from '@tabimikan/ui';
+import { AppText, PressableSurface, RADIUS, SPACING } from '@tabimikan/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { REVIEW_GRADES, type ReviewGrade } from '../../../state/corrections/schedule.rules';
 import { REVIEW_STRINGS as STRINGS } from '../corrections.strings';
+import { ReviewBar } from './ReviewBar';
 
 const GRADE_COLORS = {
   again: { background: 'dangerTint', foreground: 'dangerText' },
@@ -17,7 +18,7 @@ export interface GradeBarProps {
 
 export function GradeBar({ formatInterval, onGrade }: GradeBarProps): ReactElement {
   return (
-    <BottomBar>
+    <ReviewBar>
       <AppText variant="caption" color="textTertiary" align="center">
         {STRINGS.gradeQuestion}
       </AppText>
@@ -43,7 +44,7 @@ export function GradeBar({ formatInterval, onGrade }: GradeBarProps): ReactEleme
           );
         })}
       </View>
-    </BottomBar>
+    </ReviewBar>
   );
 }
 

@@ -1,7 +1,6 @@
 import { POSE_IMAGES } from '@tabimikan/art';
 import {
   AppText,
-  BottomBar,
   ButtonGroup,
   FadeInView,
   SPACING,
@@ -16,6 +15,7 @@ import { getLocalDate } from '../../../state/allowance/allowance.rules';
 import type { ReviewGrade } from '../../../state/corrections/schedule.rules';
 import { useCorrectionCounts } from '../../../state/corrections/useCorrectionCounts';
 import { CORRECTIONS_STRINGS, REVIEW_STRINGS as STRINGS } from '../corrections.strings';
+import { ReviewBar } from './ReviewBar';
 
 interface ReviewDoneProps {
   grades: readonly ReviewGrade[];
@@ -61,9 +61,9 @@ export function ReviewDone({ grades, onNextRound, onClose }: ReviewDoneProps): R
           />
         )}
       </ScrollView>
-      <BottomBar isTransparent>
+      <ReviewBar isTransparent>
         <ButtonGroup actions={actions} layout="paired" />
-      </BottomBar>
+      </ReviewBar>
     </>
   );
 }

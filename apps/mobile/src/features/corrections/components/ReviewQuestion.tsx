@@ -1,16 +1,23 @@
-import { AppText, Badge, Card, JapaneseText, SPACING } from '@tabimikan/ui';
+import { AppText, Badge, Card, JapaneseText, selectStyles, SPACING } from '@tabimikan/ui';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { CardContent } from '../../../state/corrections/card.schema';
 import { CORRECTIONS_STRINGS, REVIEW_STRINGS as STRINGS } from '../corrections.strings';
 
-export function ReviewQuestion({ content }: { content: CardContent }): ReactElement {
+interface ReviewQuestionProps {
+  content: CardContent;
+  /** Smaller, so that it fits above the keyboard. */
+  isCompact: boolean;
+}
+
+export function ReviewQuestion({ content, isCompact }: ReviewQuestionProps): ReactElement {
+  const cardStyle = selectStyles(styles, 'card', { compact: isCompact });
   const question = STRINGS.questions[content.kind];
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(question), [question]);
 
   return content.kind === 'correction' ? (
-    <Card style={styles.card}>
+    <Card style={cardStyle}>
       <AppText color="textSecondary" align="center">
         {STRINGS.formatContext(content.contextZh)}
       </AppText>
@@ -18,14 +25,14 @@ export function ReviewQuestion({ content }: { content: CardContent }): ReactElem
       <JapaneseText
         ja={content.transliteratedOriginal ?? content.original}
         kana={null}
-        size="large"
+        size={isCompact ? 'regular' : 'large'}
         align="center"
       />
     </Card>
   ) : (
-    <Card style={styles.card}>
+    <Card style={cardStyle}>
       <Badge label={CORRECTIONS_STRINGS.hintPromptLabels[content.source]} />
-      <AppText variant="title" weight="regular" align="center">
+      <AppText variant={isCompact ? 'heading' : 'title'} weight="regular" align="center">
         {content.promptZh}
       </AppText>
       <AppText color="textSecondary" align="center">
@@ -37,4 +44,5 @@ export function ReviewQuestion({ content }: { content: CardContent }): ReactElem
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xl },
+  compact: { gap: SPACING.xs, paddingVertical: SPACING.md },
 });

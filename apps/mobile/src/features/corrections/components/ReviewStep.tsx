@@ -1,7 +1,7 @@
 import { POSE_IMAGES } from '@tabimikan/art';
 import { AppText, FadeInView, SPACING } from '@tabimikan/ui';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,8 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [submittedAttempt, setSubmittedAttempt] = useState<string | null>(null);
   const isRevealed = submittedAttempt !== null;
+  const isTyping = isKeyboardVisible && !isRevealed;
+  const scrollViewRef = useRef<ScrollView>(null);
 
   return (
     <KeyboardAvoidingView
@@ -33,10 +35,13 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
     >
       <ScrollView
         key={isRevealed ? 'answer' : 'question'}
+        ref={scrollViewRef}
+        // The line to answer ends the card, and stays visible as the keyboard takes its room.
+        onLayout={() => isTyping && scrollViewRef.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {(isRevealed || !isKeyboardVisible) && (
+        {!isTyping && (
           <View style={styles.heading}>
             <Image aria-hidden source={POSE_IMAGES.reading} style={styles.image} />
             <View style={styles.container}>
@@ -53,14 +58,14 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
           {isRevealed ? (
             <ReviewAnswer content={content} attempt={submittedAttempt} />
           ) : (
-            <ReviewQuestion content={content} />
+            <ReviewQuestion content={content} isCompact={isTyping} />
           )}
         </FadeInView>
       </ScrollView>
       {isRevealed ? (
         <GradeBar {...gradeBarProps} />
       ) : (
-        <AttemptForm isCompact={isKeyboardVisible} onSubmit={setSubmittedAttempt} />
+        <AttemptForm isCompact={isTyping} onSubmit={setSubmittedAttempt} />
       )}
     </KeyboardAvoidingView>
   );

@@ -52,5 +52,5 @@ export function HistoryRow({ session, level, onPress }: HistoryRowProps): ReactE
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   labels: { flexBasis: '40%', flexGrow: 1, gap: SPACING.xxs },
-  details: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  details: { columnGap: SPACING.md, flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,4 +1,4 @@
-import { getTasksMet, MAX_QUALITY } from '@tabimikan/core';
+import { getTasksMet, MAX_QUALITY, roundQuality } from '@tabimikan/core';
 import { Callout, StatRow } from '@tabimikan/ui';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactElement } from 'react';
@@ -22,7 +22,7 @@ export function SessionSummary({ session }: { session: ClosedSession }): ReactEl
         },
         {
           label: STRINGS.quality,
-          value: Math.round(outcome.quality * 10) / 10,
+          value: roundQuality(outcome.quality),
           suffix: `/ ${MAX_QUALITY}`,
         },
       ]}

@@ -41,7 +41,7 @@ export function Offer({ isBuying, onBuy, onOpenDocument, onClose }: OfferProps):
         {plans.kind !== 'unavailable' && (
           <AppText variant="label" color="textTertiary" align="center">
             {product
-              ? PAYWALL_STRINGS.renewalSummary(formatPeriodPrice(product))
+              ? PAYWALL_STRINGS.formatRenewalSummary(formatPeriodPrice(product))
               : PAYWALL_STRINGS.loadingPlans}
           </AppText>
         )}

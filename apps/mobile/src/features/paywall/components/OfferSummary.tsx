@@ -40,7 +40,7 @@ export function OfferSummary({ freeSessionCount, plans }: OfferSummaryProps): Re
         </AppText>
         <AppText color="textSecondary" align="center">
           {freeSessionCount > 0
-            ? PAYWALL_STRINGS.freeSubtitle(freeSessionCount)
+            ? PAYWALL_STRINGS.formatFreeSubtitle(freeSessionCount)
             : PAYWALL_STRINGS.lockedSubtitle}
         </AppText>
       </View>

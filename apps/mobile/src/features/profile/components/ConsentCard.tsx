@@ -46,7 +46,7 @@ export function ConsentCard(): ReactElement {
         style={styles.header}
       />
       <AppText color="textSecondary">
-        {STRINGS.description(aiProviderName)}
+        {STRINGS.formatDescription(aiProviderName)}
         {!hasConsented && STRINGS.notGrantedNote}
       </AppText>
       {hasConsented && (

@@ -11,7 +11,7 @@ export function ContactRow(): ReactElement {
 
   function composeEmail(): void {
     Linking.openURL(`mailto:${supportEmail}`).catch(() =>
-      showToast({ message: PROFILE_STRINGS.mailFailed(supportEmail) }),
+      showToast({ message: PROFILE_STRINGS.formatMailFailure(supportEmail) }),
     );
   }
 

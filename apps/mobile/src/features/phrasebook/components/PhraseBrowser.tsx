@@ -3,13 +3,13 @@ import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimp
 import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { LevelIcon } from '../../components/LevelIcon';
-import { useRuntime } from '../../state/runtime.context';
+import { EmptyPage } from '../../../components/EmptyPage';
+import { LevelIcon } from '../../../components/LevelIcon';
+import { useRuntime } from '../../../state/runtime.context';
 import { CategoryTabs, type CategoryTab } from './CategoryTabs';
-import { PHRASEBOOK_STRINGS } from './phrasebook.strings';
-import { PhraseEmptyState } from './PhraseEmptyState';
+import { PHRASEBOOK_STRINGS } from '../phrasebook.strings';
 import { PhraseList } from './PhraseList';
-import { listPhrases, type PhraseSection } from './phrases.rules';
+import { listPhrases, type PhraseSection } from '../phrases.rules';
 
 export const PINNED_TAB_ID = 'pinned';
 const BOOKMARKS_TAB_ID = 'bookmarks';
@@ -47,7 +47,7 @@ export function PhraseBrowser({ tabId, onSelectTab }: PhraseBrowserProps): React
     createTab(PINNED_TAB_ID, PHRASEBOOK_STRINGS.pinnedTab, PushPinIcon),
     createTab(
       BOOKMARKS_TAB_ID,
-      PHRASEBOOK_STRINGS.getBookmarksTab(bookmarkedLines.length),
+      PHRASEBOOK_STRINGS.formatBookmarksTab(bookmarkedLines.length),
       BookmarkSimpleIcon,
     ),
     ...catalog.levels.map((level) => ({
@@ -60,21 +60,19 @@ export function PhraseBrowser({ tabId, onSelectTab }: PhraseBrowserProps): React
   return (
     <>
       <CategoryTabs tabs={tabs} selectedId={tabId} onSelect={onSelectTab} />
-      <PhraseList
-        key={tabId}
-        sections={sections}
-        emptyState={
-          <PhraseEmptyState
-            pose="travel"
-            title={PHRASEBOOK_STRINGS.noBookmarksTitle}
-            body={PHRASEBOOK_STRINGS.noBookmarksBody}
-            action={{
-              label: PHRASEBOOK_STRINGS.browseLevels,
-              onPress: () => onSelectTab(pinnedSubScene.levelId),
-            }}
-          />
-        }
-      />
+      {tabId === BOOKMARKS_TAB_ID && bookmarkedLines.length === 0 ? (
+        <EmptyPage
+          pose="travel"
+          title={PHRASEBOOK_STRINGS.noBookmarksTitle}
+          body={PHRASEBOOK_STRINGS.noBookmarksBody}
+          action={{
+            label: PHRASEBOOK_STRINGS.browseLevels,
+            onPress: () => onSelectTab(pinnedSubScene.levelId),
+          }}
+        />
+      ) : (
+        <PhraseList key={tabId} sections={sections} />
+      )}
     </>
   );
 }

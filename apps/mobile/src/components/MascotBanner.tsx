@@ -1,19 +1,30 @@
 import { POSE_IMAGES } from '@tabimikan/art';
-import { AppText, Button, RADIUS, SPACING, useColors } from '@tabimikan/ui';
+import { AppText, Button, RADIUS, SPACING, useColors, type ButtonAction } from '@tabimikan/ui';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSubscriptionSummary } from '../useSubscriptionSummary';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-export function SubscriptionCard({ onSubscribe }: { onSubscribe: () => void }): ReactElement {
+/** Above this scale, the text needs the width of the image. */
+const MAX_ILLUSTRATED_FONT_SCALE = 1.5;
+
+interface MascotBannerProps {
+  pose: keyof typeof POSE_IMAGES;
+  title: string;
+  detail: string;
+  action: ButtonAction | null;
+}
+
+export function MascotBanner({ pose, title, detail, action }: MascotBannerProps): ReactElement {
   const { warmGradient } = useColors();
-  const { title, detail, action } = useSubscriptionSummary(onSubscribe);
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <LinearGradient colors={warmGradient} start={[0, 0]} end={[1, 0]} style={styles.card}>
+    <LinearGradient colors={warmGradient} start={[0, 0]} end={[1, 0]} style={styles.banner}>
       <View style={styles.summary}>
-        <Image aria-hidden source={POSE_IMAGES.travel} style={styles.pose} />
+        {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && (
+          <Image aria-hidden source={POSE_IMAGES[pose]} style={styles.image} />
+        )}
         <View accessible style={styles.labels}>
           <AppText variant="heading">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -21,13 +32,13 @@ export function SubscriptionCard({ onSubscribe }: { onSubscribe: () => void }): 
           </AppText>
         </View>
       </View>
-      <Button {...action} size="small" style={styles.action} />
+      {action && <Button {...action} size="small" style={styles.action} />}
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  banner: {
     alignItems: 'center',
     borderRadius: RADIUS.card,
     columnGap: SPACING.xs,
@@ -44,7 +55,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: SPACING.sm,
   },
-  pose: { height: 72, marginLeft: -SPACING.xs, width: 72 },
+  image: { height: 72, marginLeft: -SPACING.xs, width: 72 },
   labels: { flexShrink: 1 },
   action: { flexGrow: 1 },
 });

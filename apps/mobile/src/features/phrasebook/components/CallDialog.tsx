@@ -2,12 +2,12 @@ import type { JapaneseLine } from '@tabimikan/core';
 import { AppText, Card, Dialog, JapaneseText, SPACING } from '@tabimikan/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EMERGENCY_STRINGS } from './phrasebook.strings';
+import { EMERGENCY_STRINGS } from '../phrasebook.strings';
 
 interface CallDialogProps {
   /** Null closes the dialog. */
   number: string | null;
-  isDialling: boolean;
+  isDialing: boolean;
   hasFailed: boolean;
   onCall(number: string): void;
   onClose(): void;
@@ -15,7 +15,7 @@ interface CallDialogProps {
 
 export function CallDialog({
   number,
-  isDialling,
+  isDialing,
   hasFailed,
   onCall,
   onClose,
@@ -28,10 +28,10 @@ export function CallDialog({
         isOpen
         onClose={onClose}
         title={EMERGENCY_STRINGS.failureTitle}
-        message={EMERGENCY_STRINGS.getFailureMessage(number)}
+        message={EMERGENCY_STRINGS.formatFailureMessage(number)}
         actions={[{ label: EMERGENCY_STRINGS.acknowledge, onPress: onClose }]}
       >
-        <SuggestedLine line={EMERGENCY_STRINGS.getAskToCallLine(number)} />
+        <SuggestedLine line={EMERGENCY_STRINGS.buildCallRequestLine(number)} />
       </Dialog>
     );
   }
@@ -40,7 +40,7 @@ export function CallDialog({
     <Dialog
       isOpen
       onClose={onClose}
-      title={EMERGENCY_STRINGS.getConfirmTitle(number)}
+      title={EMERGENCY_STRINGS.formatConfirmTitle(number)}
       message={EMERGENCY_STRINGS.confirmMessage}
       actionLayout="paired"
       actions={[
@@ -48,7 +48,7 @@ export function CallDialog({
         {
           label: EMERGENCY_STRINGS.confirm,
           variant: 'danger',
-          isLoading: isDialling,
+          isLoading: isDialing,
           onPress: () => onCall(number),
         },
       ]}

@@ -2,22 +2,21 @@ import { SectionHeader, SPACING } from '@tabimikan/ui';
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PHRASEBOOK_STRINGS } from './phrasebook.strings';
+import { PHRASEBOOK_STRINGS } from '../phrasebook.strings';
 import { PhraseListItem } from './PhraseListItem';
-import type { PhraseSection } from './phrases.rules';
+import type { PhraseSection } from '../phrases.rules';
 
 interface PhraseListProps {
   sections: readonly PhraseSection[];
   /** Scrolls with the list. */
   header?: ReactElement;
-  emptyState?: ReactElement;
 }
 
-export function PhraseList({ sections, header, emptyState }: PhraseListProps): ReactElement {
+export function PhraseList({ sections, header }: PhraseListProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <SectionList
-      sections={sections.filter(({ data }) => data.length > 0)}
+      sections={sections}
       keyExtractor={({ ja }) => ja}
       renderSectionHeader={({ section }) => (
         <SectionHeader
@@ -34,19 +33,17 @@ export function PhraseList({ sections, header, emptyState }: PhraseListProps): R
         />
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
       stickySectionHeadersEnabled={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       initialNumToRender={8}
       windowSize={7}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.sm }]}
+      contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.sm }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   sectionHeader: {
     flexWrap: 'wrap',
     paddingBottom: SPACING.gap,

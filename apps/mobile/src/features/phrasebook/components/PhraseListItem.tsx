@@ -3,12 +3,12 @@ import { Badge, createStyles, Divider, RADIUS, selectStyles, SPACING } from '@ta
 import { EarIcon } from 'phosphor-react-native/src/icons/Ear';
 import { memo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { PhraseRow } from '../../components/PhraseRow';
-import type { StackNavigation } from '../../platform/routes';
-import { useBookmark } from '../../state/bookmarks/useBookmark';
-import { useSetting } from '../../state/settings/useSetting';
-import { PHRASEBOOK_STRINGS } from './phrasebook.strings';
-import type { ListedPhrase } from './phrases.rules';
+import { PhraseRow } from '../../../components/PhraseRow';
+import type { StackNavigation } from '../../../platform/routes';
+import { useBookmark } from '../../../state/bookmarks/useBookmark';
+import { useSetting } from '../../../state/settings/useSetting';
+import { PHRASEBOOK_STRINGS } from '../phrasebook.strings';
+import type { ListedPhrase } from '../phrases.rules';
 
 interface PhraseListItemProps {
   phrase: ListedPhrase;

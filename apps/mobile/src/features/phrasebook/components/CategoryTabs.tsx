@@ -1,6 +1,9 @@
 import { AppText, PressableSurface, RADIUS, SPACING } from '@tabimikan/ui';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+
+/** Keeps part of the previous tab in view beside the selected one. */
+const LEADING_MARGIN = 136;
 
 export interface CategoryTab {
   id: string;
@@ -15,8 +18,17 @@ interface CategoryTabsProps {
 }
 
 export function CategoryTabs({ tabs, selectedId, onSelect }: CategoryTabsProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetsRef = useRef(new Map<string, number>());
+
+  function scrollToTab(id: string, options: { animated: boolean }): void {
+    const x = Math.max(0, (offsetsRef.current.get(id) ?? 0) - LEADING_MARGIN);
+    scrollViewRef.current?.scrollTo({ x, ...options });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -28,7 +40,14 @@ export function CategoryTabs({ tabs, selectedId, onSelect }: CategoryTabsProps):
           key={id}
           aria-selected={id === selectedId}
           color={id === selectedId ? 'brand' : 'surface'}
-          onPress={() => onSelect(id)}
+          onLayout={({ nativeEvent }) => {
+            offsetsRef.current.set(id, nativeEvent.layout.x);
+            if (id === selectedId) scrollToTab(id, { animated: false });
+          }}
+          onPress={() => {
+            onSelect(id);
+            scrollToTab(id, { animated: true });
+          }}
           style={styles.tab}
         >
           {icon}

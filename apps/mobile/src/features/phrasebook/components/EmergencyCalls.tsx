@@ -4,11 +4,11 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { CallDialog } from './CallDialog';
-import { EMERGENCY_STRINGS } from './phrasebook.strings';
+import { EMERGENCY_STRINGS } from '../phrasebook.strings';
 
 const EMERGENCY_NUMBERS = ['119', '110'] as const;
 
-/** A number is dialled only after a confirmation. */
+/** A number is dialed only after a confirmation. */
 export function EmergencyCalls(): ReactElement {
   const [selectedNumber, setSelectedNumber] = useState<string | null>(null);
   const call = useMutation({
@@ -28,7 +28,7 @@ export function EmergencyCalls(): ReactElement {
           <Card
             key={number}
             color="dangerTint"
-            aria-label={`${EMERGENCY_STRINGS.getCallLabel(number)}，${EMERGENCY_STRINGS.purposes[number]}`}
+            aria-label={`${EMERGENCY_STRINGS.formatCallLabel(number)}，${EMERGENCY_STRINGS.purposes[number]}`}
             onPress={() => setSelectedNumber(number)}
             style={styles.card}
           >
@@ -49,7 +49,7 @@ export function EmergencyCalls(): ReactElement {
       </AppText>
       <CallDialog
         number={selectedNumber}
-        isDialling={call.isPending}
+        isDialing={call.isPending}
         hasFailed={call.isError}
         onCall={call.mutate}
         onClose={closeDialog}
