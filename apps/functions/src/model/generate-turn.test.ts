@@ -7,6 +7,13 @@ import { generateTurn, MODEL_DEADLINE_MS } from './generate-turn';
 const context = createTurnContext();
 const { replyJa, replyZh } = VALID_OUTPUT;
 
+async function collectChunks(responses: FakeResponse[]) {
+  const chunks: ReplyChunk[] = [];
+  const onChunk = (chunk: ReplyChunk) => chunks.push(chunk);
+  await Promise.allSettled([generateTurn(createFakeModel(responses), context, { onChunk })]);
+  return chunks;
+}
+
 describe.each<[string, FakeResponse]>([
   ['invalid JSON', 'malformed'],
   ['a grade out of range', { quality: 11 }],
@@ -48,9 +55,30 @@ describe('generateTurn', () => {
     expect(onError).toHaveBeenCalledWith(expect.objectContaining({ reason: 'model-timeout' }));
   });
 
+  it.each(['transliteratedInput', 'correction', 'hint', 'replyKana'])(
+    'treats an omitted %s as null, with no retry',
+    async (field) => {
+      const model = createFakeModel([{ [field]: undefined }]);
+      expect((await generateTurn(model, context)).turn).toHaveProperty(field, null);
+      expect(model.calls).toHaveLength(1);
+    },
+  );
+
+  it('does not stream the Chinese part of a malformed reply', async () => {
+    const chunks = await collectChunks([{ replyJa: 'かしこまりました。请稍等。' }, {}]);
+    expect(chunks.filter((chunk) => chunk.replyJa.includes('请'))).toEqual([]);
+  });
+
+  it('clears the streamed text of a malformed reply before the retry', async () => {
+    const chunks = await collectChunks([{ quality: 11 }, 'refusal']);
+    expect(chunks.slice(-2)).toEqual([
+      { replyJa, replyZh },
+      { replyJa: '', replyZh: '' },
+    ]);
+  });
+
   it('streams one chunk for each change of the reply text', async () => {
-    const chunks: ReplyChunk[] = [];
-    await generateTurn(createFakeModel(), context, { onChunk: (chunk) => chunks.push(chunk) });
+    const chunks = await collectChunks([{}]);
     expect(chunks).toHaveLength(replyJa.length + replyZh.length);
     expect(chunks.at(0)).toEqual({ replyJa: 'は', replyZh: '' });
     expect(chunks.at(-1)).toEqual({ replyJa, replyZh });

@@ -7,6 +7,8 @@ import { buildTurn } from './turn.rules';
 /** Covers both attempts, and leaves room within the app's 20 s deadline. */
 export const MODEL_DEADLINE_MS = 16_000;
 
+const EMPTY_CHUNK: ReplyChunk = { replyJa: '', replyZh: '' };
+
 interface GenerateTurnOptions {
   onChunk?: (chunk: ReplyChunk) => void;
   /** Receives the first attempt's error. A rejection cancels the second attempt. */
@@ -23,15 +25,14 @@ function createTimeoutError(): ModelError {
   return new ModelError('model-timeout', `No complete reply in ${MODEL_DEADLINE_MS} ms`);
 }
 
-/** Calls `onChunk` only when the reply text changes, not for the fields after it. */
-function createOutputListener(
+/** Calls `onChunk` only for a chunk that differs from the previous one. */
+function createChunkEmitter(
   onChunk: GenerateTurnOptions['onChunk'],
-): (partialOutput: string) => void {
-  let lastChunk: ReplyChunk | null = null;
-  return (partialOutput) => {
-    const chunk = parseReplyChunk(partialOutput);
+): (chunk: ReplyChunk | null) => void {
+  let lastChunk = EMPTY_CHUNK;
+  return (chunk) => {
     if (chunk === null) return;
-    if (chunk.replyJa === lastChunk?.replyJa && chunk.replyZh === lastChunk.replyZh) return;
+    if (chunk.replyJa === lastChunk.replyJa && chunk.replyZh === lastChunk.replyZh) return;
     lastChunk = chunk;
     onChunk?.(chunk);
   };
@@ -43,7 +44,8 @@ export function generateTurn(
   context: TurnContext,
   { onChunk, beforeRetry }: GenerateTurnOptions = {},
 ): Promise<GeneratedTurn> {
-  const onOutput = createOutputListener(onChunk);
+  const emitChunk = createChunkEmitter(onChunk);
+  const onOutput = (partialOutput: string): void => emitChunk(parseReplyChunk(partialOutput));
 
   async function runAttempt(signal: AbortSignal): Promise<GeneratedTurn> {
     const { output, usage } = await model.complete(context, { signal, onOutput });
@@ -55,6 +57,7 @@ export function generateTurn(
       return await runAttempt(signal);
     } catch (error) {
       if (signal.aborted || !(error instanceof ModelError) || !error.isRetryable) throw error;
+      emitChunk(EMPTY_CHUNK);
       await beforeRetry?.(error);
       return runAttempt(signal);
     }

@@ -107,6 +107,8 @@ describe('responses', () => {
 
   it.each([
     ['characters split across chunks', sendByteByByte],
+    ['a choice that has no delta', sendBody(`data: {"choices":[{"index":0}]}\n\n${VALID_BODY}`)],
+    ['a chunk that has no choices', sendBody(`data: {"choices":null}\n\n${VALID_BODY}`)],
     ['keep-alive lines', sendBody(`\n\n: keep-alive\n\n${FIRST_EVENT}\n\n${SECOND_EVENT}`)],
   ])('reads a stream with %s', async (_description, responder) => {
     const { requests, requestTurn } = await startAdapter([responder]);

@@ -13,31 +13,47 @@ const RESPONSE_FORMATS = {
   json_object: { type: 'json_object' },
 } as const;
 
-function toTokenUsage(usage: OpenAI.CompletionUsage): TokenUsage {
-  return {
+const usageSchema = z
+  .object({
+    prompt_tokens: z.number(),
+    completion_tokens: z.number(),
+    prompt_tokens_details: z.object({ cached_tokens: z.number().nullish() }).nullish(),
+  })
+  .transform((usage): TokenUsage => ({
     inputTokenCount: usage.prompt_tokens,
     cachedInputTokenCount: usage.prompt_tokens_details?.cached_tokens ?? 0,
     outputTokenCount: usage.completion_tokens,
-  };
-}
+  }));
+
+const choiceSchema = z.object({
+  delta: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
+  finish_reason: z.string().nullish(),
+});
+
+/** Compatible endpoints omit fields that the SDK's types declare as required. */
+const chunkSchema = z.object({
+  choices: z.array(choiceSchema).nullish(),
+  usage: usageSchema.nullable().catch(null),
+});
 
 async function readCompletion(
-  stream: AsyncIterable<OpenAI.ChatCompletionChunk>,
+  stream: AsyncIterable<unknown>,
   onOutput: (partialOutput: string) => void,
 ): Promise<Completion> {
   let output = '';
   let usage: TokenUsage | null = null;
-  for await (const chunk of stream) {
-    if (chunk.usage) usage = toTokenUsage(chunk.usage);
-    const [choice] = chunk.choices;
+  for await (const event of stream) {
+    const chunk = chunkSchema.parse(event);
+    usage = chunk.usage ?? usage;
+    const choice = chunk.choices?.[0];
     if (choice === undefined) continue;
-    if (choice.finish_reason === 'content_filter' || choice.delta.refusal) {
+    if (choice.finish_reason === 'content_filter' || choice.delta?.refusal) {
       throw new ModelError('model-refusal', 'The model refused to reply');
     }
     if (choice.finish_reason === 'length') {
       throw new ModelError('model-malformed', 'Model output was truncated at the token limit');
     }
-    if (choice.delta.content) {
+    if (choice.delta?.content) {
       output += choice.delta.content;
       onOutput(output);
     }

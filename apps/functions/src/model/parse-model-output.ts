@@ -5,8 +5,18 @@ import { ModelError } from './model';
 import { modelOutputSchema, type ModelOutput } from './model-output.schema';
 
 const partialReplySchema = z.object({
-  replyJa: z.string().min(1),
+  replyJa: z.string().refine(isJapaneseReply),
   replyZh: z.string().default(''),
+});
+
+const { shape } = modelOutputSchema;
+
+/** In `json_object` mode a model may omit these fields, and the reply is still usable. */
+const receivedOutputSchema = modelOutputSchema.extend({
+  replyKana: shape.replyKana.default(''),
+  transliteratedInput: shape.transliteratedInput.default(null),
+  correction: shape.correction.default(null),
+  hint: shape.hint.default(null),
 });
 
 function parseJson(output: string): unknown {
@@ -20,7 +30,7 @@ function parseJson(output: string): unknown {
 
 /** Throws `model-malformed` unless `output` is complete, matches the schema and has a reply. */
 export function parseModelOutput(output: string): ModelOutput {
-  const { data, error } = modelOutputSchema.safeParse(parseJson(output));
+  const { data, error } = receivedOutputSchema.safeParse(parseJson(output));
   if (error) {
     const paths = error.issues.map(({ path }) => path.join('.')).join(', ');
     throw new ModelError('model-malformed', `Model output violates the schema at: ${paths}`);
@@ -32,7 +42,7 @@ export function parseModelOutput(output: string): ModelOutput {
   return data;
 }
 
-/** Returns the reply text in `partialOutput`, or null when it has none yet. */
+/** Returns the reply text in `partialOutput`, or null while it is absent or is not Japanese. */
 export function parseReplyChunk(partialOutput: string): ReplyChunk | null {
   try {
     return partialReplySchema.parse(parsePartialJson(partialOutput));

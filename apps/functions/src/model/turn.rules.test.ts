@@ -52,8 +52,8 @@ describe('corrections', () => {
     expect(turn.correction).toBeNull();
   });
 
-  it('drops a blank correction', () => {
-    expect(buildTestTurn({ correction: { ...correction, better: ' ' } }).correction).toBeNull();
+  it.each([' ', '请给我袋子。', 'fukuro o kudasai'])('drops the better line "%s"', (better) => {
+    expect(buildTestTurn({ correction: { ...correction, better } }).correction).toBeNull();
   });
 });
 
@@ -80,6 +80,13 @@ describe('readings', () => {
 describe('input languages', () => {
   it("adds the preview's hint when the model gives none for Chinese", () => {
     expect(buildTestTurn({ inputLanguage: 'chinese' }).hint?.ja).toBe('はい、一枚お願いします。');
+  });
+
+  it("replaces a hint that is not Japanese with the preview's", () => {
+    const hint = { ja: '请给我袋子。', kana: '', zh: '袋をください。' };
+    expect(buildTestTurn({ inputLanguage: 'chinese', hint }).hint?.ja).toBe(
+      'はい、一枚お願いします。',
+    );
   });
 
   it('keeps a transliteration only for romaji', () => {

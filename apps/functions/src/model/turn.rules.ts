@@ -3,6 +3,7 @@ import {
   findFirstUnmetTask,
   getSuggestedReplies,
   getTasksMet,
+  isJapaneseReply,
   isSpellingVariant,
   MAX_LEARNER_TURNS,
   type JapaneseLine,
@@ -39,7 +40,7 @@ function getTransliteration({ inputLanguage, transliteratedInput }: ModelOutput)
 function getValidCorrection(text: string, output: ModelOutput): Turn['correction'] {
   if (output.correction === null || output.inputLanguage === 'chinese') return null;
   const { better, betterKana, noteZh } = output.correction;
-  if (isBlank(better) || isBlank(noteZh)) return null;
+  if (!isJapaneseReply(better) || isBlank(noteZh)) return null;
   const spellings = [text, getTransliteration(output) ?? text];
   if (spellings.some((spelling) => isSpellingVariant(spelling, better, betterKana))) return null;
   return { better, betterKana: getAlignedReading(better, betterKana), noteZh };
@@ -51,7 +52,7 @@ function getHint(
   tasksMet: string[],
   { hint, inputLanguage }: ModelOutput,
 ): JapaneseLine | null {
-  if (hint !== null && !isBlank(hint.ja)) {
+  if (hint !== null && isJapaneseReply(hint.ja)) {
     return { ...hint, kana: getAlignedReading(hint.ja, hint.kana) };
   }
   const task = findFirstUnmetTask(subScene, tasksMet);
