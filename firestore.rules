@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Only Cloud Functions write, through the Admin SDK, which bypasses these rules.
-// Every request that no rule allows is denied, including all access to purchases/.
+// Every request that no rule allows is denied, including all access to purchases/ and tombstones/.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(uid) {

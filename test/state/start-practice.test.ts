@@ -1,9 +1,10 @@
 import { CHECKOUT_ID, seedPractice } from '@tabimikan/dev-mobile/src/gallery/sample-data';
 import { createFakeModel } from '@tabimikan/functions/test/fake-model';
 import { CALL_TIMEOUT_MS } from '@tabimikan/mobile/src/platform/backend/backend.client';
+import { deleteAccount } from '@tabimikan/mobile/src/state/account/account.service';
 import { expect, test, vi } from 'vitest';
 import { countFreeSessions, sendHint, startCheckout } from '../support/runtime-actions';
-import { createTestDevice } from '../support/test-device';
+import { createTestDevice, waitForever } from '../support/test-device';
 import { runToCompletion } from './fake-timers';
 
 function launchApp() {
@@ -139,4 +140,28 @@ test.each([
 
   const { variationsEn } = runtime.catalog.getSubScene(CHECKOUT_ID);
   expect(model.calls[0].variationEn).toBe(variationsEn[row.expectedIndex] ?? null);
+});
+
+test('a start after an unconfirmed account deletion runs under a new uid', async () => {
+  const { device, runtime } = launchApp();
+  const deletedUid = device.conditions.uid;
+  device.conditions.connection = 'response-lost';
+  await runToCompletion(deleteAccount(device.services, runtime));
+  device.conditions.connection = 'online';
+
+  expect(await startSessions(runtime, 1)).toEqual(['started']);
+  expect(JSON.stringify([...device.server.documents])).not.toContain(deletedUid);
+});
+
+test('a session that has started does not wait for a stalled store', async () => {
+  const { device, runtime } = launchApp();
+  await buySubscription(device, runtime);
+  await device.services.identity.signOut();
+  device.services.billing.currentEntitlement = waitForever;
+  const handleOutcome = vi.fn();
+
+  void startCheckout(runtime).then(handleOutcome);
+  await vi.runAllTimersAsync();
+
+  expect(handleOutcome).toHaveBeenCalledWith({ kind: 'started' });
 });

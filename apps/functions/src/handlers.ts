@@ -57,16 +57,17 @@ export function createHandlers(dependencies: HandlerDependencies): Handlers {
   const entitlements = createEntitlementService(dependencies);
   const account = createAccountService(dependencies);
   const reports = createReportService({ ...dependencies, sessions });
-  const practice = createPracticeService({ sessions, allowance, entitlements });
+  const practice = createPracticeService({ sessions, account, allowance, entitlements });
   const turns = createTurnService({ ...dependencies, sessions, allowance });
 
   return {
     startPractice: createHandler(CALLABLE_SCHEMAS.startPractice, practice.startPractice),
     sendTurn: createHandler(CALLABLE_SCHEMAS.sendTurn, turns.sendTurn),
     endPractice: createHandler(CALLABLE_SCHEMAS.endPractice, practice.endPractice),
-    checkEntitlement: createHandler(CALLABLE_SCHEMAS.checkEntitlement, (uid, input) =>
-      entitlements.checkEntitlement(uid, input?.receipts ?? []),
-    ),
+    checkEntitlement: createHandler(CALLABLE_SCHEMAS.checkEntitlement, async (uid, input) => {
+      await account.assertNotDeleted(uid);
+      return entitlements.checkEntitlement(uid, input?.receipts ?? []);
+    }),
     reportReply: createHandler(CALLABLE_SCHEMAS.reportReply, async (uid, input) => {
       await reports.reportReply(uid, input);
       return null;

@@ -27,10 +27,6 @@ export function createMemoryDocumentStore(): MemoryDocumentStore {
       return next;
     },
 
-    async delete(path) {
-      documents.delete(path);
-    },
-
     async deleteRecursively(path) {
       for (const storedPath of documents.keys()) {
         if (storedPath === path || storedPath.startsWith(`${path}/`)) documents.delete(storedPath);

@@ -65,6 +65,12 @@ describe('a practice', () => {
     expect(await call('sendTurn', input)).toEqual(turn);
   });
 
+  it('streams the result of a text that contains a Unicode line separator', async () => {
+    const { stream, sessionId } = await startSession();
+    const response = await stream('sendTurn', { sessionId, text: 'はい\u2028どうも' });
+    expect(await response.data).toMatchObject({ text: 'はい\nどうも' });
+  });
+
   it('accepts a report of a reply', async () => {
     const { call, sessionId } = await startSession();
     await call('sendTurn', { sessionId, text: 'はい' });
@@ -117,6 +123,14 @@ describe('access', () => {
     await expect(auth.currentUser?.reload()).rejects.toMatchObject({
       code: expect.stringMatching(/^auth\/user-/),
     });
+  });
+
+  it('refuses a start with the ID token of a deleted account', async () => {
+    const { call } = await startSession();
+    await call('deleteUserData');
+    await expect(call('startPractice', { subSceneId })).rejects.toMatchObject(
+      createError('unauthenticated', 'account-deleted'),
+    );
   });
 });
 

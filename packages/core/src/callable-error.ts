@@ -4,6 +4,8 @@ import { z } from 'zod';
 export const ERROR_CODE_BY_REASON = {
   'invalid-input': 'invalid-argument',
   unauthenticated: 'unauthenticated',
+  /** The ID token is still valid, but `deleteUserData` has deleted its account. */
+  'account-deleted': 'unauthenticated',
   'unknown-sub-scene': 'not-found',
   /** Also a session that has expired or belongs to another user. */
   'unknown-session': 'not-found',

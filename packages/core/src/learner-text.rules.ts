@@ -1,8 +1,10 @@
 export const MAX_LEARNER_TEXT_LENGTH = 200;
 
+/** The Firebase SDK's stream parser drops a result that contains U+2028 or U+2029. */
 export function normalizeLearnerText(text: string): string {
   return text
     .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/[\u2028\u2029]/g, '\n')
     .normalize('NFC')
     .trim();
 }

@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { startEntitlementFixture } from '../../test/entitlement-fixture';
+import { startSessionFixture, UID } from '../../test/handlers-fixture';
+import { CHECKOUT } from '../../test/turn-context';
 import { createAccountService } from './account.service';
 
 async function startWithSubscriber() {
@@ -9,7 +11,8 @@ async function startWithSubscriber() {
   documentStore.documents.set('users/deleted-uid/sessions/1', {});
   documentStore.documents.set('users/deleted-uid/reports/1', {});
   const deleteAuthUser = vi.fn<(uid: string) => Promise<void>>().mockResolvedValue();
-  const account = createAccountService({ documentStore, deleteAuthUser });
+  const clock = { now: () => new Date() };
+  const account = createAccountService({ documentStore, clock, deleteAuthUser });
   const serializeDocuments = () => JSON.stringify([...documentStore.documents]);
   return { account, entitlements, googlePlay, receipt, deleteAuthUser, serializeDocuments };
 }
@@ -50,5 +53,21 @@ describe('deleteUserData', () => {
     await expect(account.deleteUserData('deleted-uid')).rejects.toThrow('Auth is unavailable');
     await account.deleteUserData('deleted-uid');
     expect(deleteAuthUser).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the unexpired ID token of a deleted account', () => {
+  it.each([
+    ['startPractice', 'account-deleted'],
+    ['checkEntitlement', 'account-deleted'],
+    ['sendTurn', 'unknown-session'],
+  ] as const)('gets %s refused with %s, and stores nothing', async (name, reason) => {
+    const { handlers, documentStore, sessionId } = await startSessionFixture();
+    await handlers.deleteUserData({ uid: UID, data: null });
+    const receipts = [{ store: 'apple', token: 'receipt' }];
+    const data = { subSceneId: CHECKOUT.id, sessionId, text: 'はい', receipts };
+
+    await expect(handlers[name]({ uid: UID, data })).rejects.toMatchObject({ reason });
+    expect(JSON.stringify([...documentStore.documents])).not.toContain(UID);
   });
 });

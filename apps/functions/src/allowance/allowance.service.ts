@@ -13,7 +13,7 @@ interface FreeStartRequest {
 export interface AllowanceService {
   /** Rejects with the reason `daily-limit` or `rolling-limit`. */
   recordFreeStart(uid: string, request: FreeStartRequest): Promise<void>;
-  /** Resolves to false, and reserves nothing, at the rate limit. */
+  /** Resolves to false, and reserves nothing, at the rate limit or for an unknown `uid`. */
   reserveModelCall(uid: string): Promise<boolean>;
 }
 
@@ -42,7 +42,9 @@ export function createAllowanceService({
     async reserveModelCall(uid) {
       const nowMs = clock.now().getTime();
       const fields = await documentStore.update(getUserPath(uid), rateLimitFieldSchema, (user) => {
-        const modelCallTimesMs = addModelCall(user?.modelCallTimesMs ?? [], nowMs);
+        // Every owner of a session has this document. It must not be recreated after a deletion.
+        if (user === null) return null;
+        const modelCallTimesMs = addModelCall(user.modelCallTimesMs ?? [], nowMs);
         return modelCallTimesMs === null ? null : { modelCallTimesMs };
       });
       return fields !== null;

@@ -20,8 +20,6 @@ export interface DocumentStore {
     modify: (current: Fields | null) => Next,
   ): Promise<Next>;
 
-  delete(path: string): Promise<void>;
-
   /** Deletes the document at `path` and all of its subcollections. */
   deleteRecursively(path: string): Promise<void>;
 }

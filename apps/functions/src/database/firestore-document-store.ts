@@ -66,10 +66,6 @@ export function createFirestoreDocumentStore(firestore: Firestore): DocumentStor
       throw new Error(`Update of ${path} conflicted ${MAX_ATTEMPT_COUNT} times`);
     },
 
-    async delete(path) {
-      await firestore.doc(path).delete();
-    },
-
     deleteRecursively: (path) => firestore.recursiveDelete(firestore.doc(path)),
   };
 }

@@ -24,6 +24,7 @@ describe.each([
   ['sessions', `users/${ownerUid}/sessions/session`, true],
   ['reports', `users/${ownerUid}/reports/report`, true],
   ['purchases', `purchases/${ownerUid}`, false],
+  ['tombstones', `tombstones/${ownerUid}`, false],
   ['an unknown collection', `users/${ownerUid}/roles/admin`, false],
 ])('%s', async (_collection, path, isReadableByOwner) => {
   await environment.withSecurityRulesDisabled((context) =>

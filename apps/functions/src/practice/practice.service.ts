@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { computeResult, type CallableInput, type CallableOutput } from '@tabimikan/core';
+import type { AccountService } from '../account/account.service';
 import type { AllowanceService } from '../allowance/allowance.service';
 import type { EntitlementService } from '../entitlement/entitlement.service';
 import type { SessionRepository } from './session.repository';
@@ -7,6 +8,7 @@ import { getSubScene, getVariation } from './sub-scenes';
 
 interface PracticeDependencies {
   sessions: SessionRepository;
+  account: AccountService;
   allowance: AllowanceService;
   entitlements: EntitlementService;
 }
@@ -24,6 +26,7 @@ interface PracticeService {
 
 export function createPracticeService({
   sessions,
+  account,
   allowance,
   entitlements,
 }: PracticeDependencies): PracticeService {
@@ -32,7 +35,10 @@ export function createPracticeService({
       const subScene = getSubScene(input.subSceneId);
       const sessionId = input.sessionId ?? randomUUID();
 
-      const entitlement = await entitlements.getEntitlement(uid);
+      const [entitlement] = await Promise.all([
+        entitlements.getEntitlement(uid),
+        account.assertNotDeleted(uid),
+      ]);
       if (!entitlement.active) {
         await allowance.recordFreeStart(uid, {
           sessionId,

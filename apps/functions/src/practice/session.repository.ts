@@ -56,7 +56,13 @@ export function createSessionRepository({
         resolvePath(uid, sessionId),
         sessionSchema,
         (session) =>
-          excludeExpired(session) ?? { ...newSession, turns: [], result: null, expiresAt },
+          excludeExpired(session) ?? {
+            ...newSession,
+            turns: [],
+            failedSendCount: 0,
+            result: null,
+            expiresAt,
+          },
       );
     },
 

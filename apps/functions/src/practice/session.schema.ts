@@ -8,6 +8,8 @@ export const sessionSchema = z.object({
   subSceneId: z.string(),
   variationEn: z.string().nullable(),
   turns: z.array(turnSchema),
+  /** Sends that called the model and produced no turn. */
+  failedSendCount: z.int(),
   /** Null until `endPractice`. */
   result: practiceResultSchema.nullable(),
   expiresAt: z.date(),

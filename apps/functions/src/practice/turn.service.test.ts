@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { startSessionFixture } from '../../test/handlers-fixture';
+import { MINUTE_MS } from '../clock';
 import { SESSION_TTL_MS } from './session.schema';
 
 describe('sendTurn', () => {
@@ -65,6 +66,20 @@ describe('sendTurn', () => {
     const { sendTurn } = await startSessionFixture(['refusal', {}]);
     await expect(sendTurn()).rejects.toMatchObject({ reason: 'model-refusal' });
     expect(await sendTurn()).toMatchObject({ learnerTurns: 1 });
+  });
+
+  it.each([
+    [35, 'model-refusal', 36],
+    [36, 'session-over', 36],
+    [37, 'session-over', 36],
+  ])('answers the send after %i failures with %s', async (failureCount, reason, modelCallCount) => {
+    const { sendTurn, clock, model } = await startSessionFixture(['refusal']);
+    for (let index = 0; index < failureCount; index += 1) {
+      await Promise.allSettled([sendTurn()]);
+      clock.advance(MINUTE_MS);
+    }
+    await expect(sendTurn()).rejects.toMatchObject({ reason });
+    expect(model.calls).toHaveLength(modelCallCount);
   });
 
   it('accepts turns until the session expires', async () => {

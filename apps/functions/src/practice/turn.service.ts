@@ -1,4 +1,10 @@
-import { CallableError, type CallableInput, type ReplyChunk, type Turn } from '@tabimikan/core';
+import {
+  CallableError,
+  MAX_LEARNER_TURNS,
+  type CallableInput,
+  type ReplyChunk,
+  type Turn,
+} from '@tabimikan/core';
 import { MAX_MODEL_CALLS_PER_MINUTE } from '../allowance/allowance.rules';
 import type { AllowanceService } from '../allowance/allowance.service';
 import type { Logger } from '../logger';
@@ -7,6 +13,12 @@ import { ModelError, type Model } from '../model/model';
 import type { SessionRepository } from './session.repository';
 import type { Session } from './session.schema';
 import { getSubScene } from './sub-scenes';
+
+/**
+ * A failed send counts no turn, so without this limit one session allows unlimited model calls.
+ * The app never reaches it, because it aborts at the third consecutive failure.
+ */
+const MAX_FAILED_SEND_COUNT = 3 * MAX_LEARNER_TURNS;
 
 interface TurnDependencies {
   sessions: SessionRepository;
@@ -23,8 +35,8 @@ interface TurnService {
   ): Promise<Turn>;
 }
 
-function assertAcceptsTurn({ turns, result }: Session, turnIndex: number): void {
-  if (result !== null || turns.at(-1)?.isFinished) {
+function assertAcceptsTurn({ turns, failedSendCount, result }: Session, turnIndex: number): void {
+  if (result !== null || turns.at(-1)?.isFinished || failedSendCount >= MAX_FAILED_SEND_COUNT) {
     throw new CallableError('session-over', 'The session accepts no more turns');
   }
   if (turnIndex !== turns.length) {
@@ -64,6 +76,13 @@ export function createTurnService({
     return turns[turnIndex] ?? turn;
   }
 
+  async function recordFailedSend(uid: string, sessionId: string): Promise<void> {
+    await sessions.update(uid, sessionId, (session) => ({
+      ...session,
+      failedSendCount: session.failedSendCount + 1,
+    }));
+  }
+
   return {
     async sendTurn(uid, { sessionId, text, turnIndex: requestedIndex }, sendChunk) {
       // These delay the first chunk, so they run in parallel. A repeated turn wastes a reservation.
@@ -85,24 +104,23 @@ export function createTurnService({
         logger.warn('Model call failed', { ...logFields, reason, detail });
       };
 
-      try {
-        const { turn, usage } = await generateTurn(
-          model,
-          { subScene: getSubScene(subSceneId), variationEn, earlierTurns, text },
-          {
-            onChunk: sendChunk,
-            beforeRetry: async (error) => {
-              logModelError(error);
-              assertReserved(await allowance.reserveModelCall(uid));
-            },
+      const { turn, usage } = await generateTurn(
+        model,
+        { subScene: getSubScene(subSceneId), variationEn, earlierTurns, text },
+        {
+          onChunk: sendChunk,
+          beforeRetry: async (error) => {
+            logModelError(error);
+            assertReserved(await allowance.reserveModelCall(uid));
           },
-        );
-        logger.info('Turn generated', { ...logFields, ...usage });
-        return await storeTurn(uid, sessionId, turnIndex, turn);
-      } catch (error) {
+        },
+      ).catch(async (error: unknown) => {
         logModelError(error);
+        await recordFailedSend(uid, sessionId);
         throw error;
-      }
+      });
+      logger.info('Turn generated', { ...logFields, ...usage });
+      return storeTurn(uid, sessionId, turnIndex, turn);
     },
   };
 }

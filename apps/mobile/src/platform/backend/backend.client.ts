@@ -64,18 +64,29 @@ export function createBackend({ transport, identity, network }: BackendOptions):
       }
 
       async function sendRequest(): Promise<Result> {
+        await identity.signIn();
+        isSignedIn = true;
+        if (signal.aborted) return { kind: 'failure', reason: 'timeout' };
+        const output = await transport({
+          name,
+          data: input,
+          signal,
+          onChunk: onChunk ? handleChunk : null,
+        });
+        return { kind: 'success', output: SCHEMAS[name].output.parse(output) };
+      }
+
+      /** The device keeps a deleted uid when the response of `deleteUserData` is lost. */
+      async function retryIfAccountDeleted(error: unknown): Promise<Result> {
+        if (!(error instanceof CallableError) || error.reason !== 'account-deleted') throw error;
+        await identity.signOut();
+        return sendRequest();
+      }
+
+      async function getResult(): Promise<Result> {
         try {
           if (!(await network.isOnline())) return { kind: 'failure', reason: 'offline' };
-          await identity.signIn();
-          isSignedIn = true;
-          if (signal.aborted) return { kind: 'failure', reason: 'timeout' };
-          const output = await transport({
-            name,
-            data: input,
-            signal,
-            onChunk: onChunk ? handleChunk : null,
-          });
-          return { kind: 'success', output: SCHEMAS[name].output.parse(output) };
+          return await sendRequest().catch(retryIfAccountDeleted);
         } catch (error) {
           if (error instanceof CallableError) return { kind: 'failure', reason: error.reason };
           return { kind: 'failure', reason: isSignedIn ? 'unreachable' : 'sign-in-failed' };
@@ -87,7 +98,7 @@ export function createBackend({ transport, identity, network }: BackendOptions):
           resolve({ kind: 'failure', reason: isSignedIn ? 'timeout' : 'sign-in-failed' });
           controller.abort();
         }, timeoutMs);
-        void sendRequest().then((result) => {
+        void getResult().then((result) => {
           clearTimeout(timer);
           resolve(result);
         });

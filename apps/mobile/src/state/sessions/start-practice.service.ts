@@ -100,9 +100,10 @@ export function createStartPractice(
     const isTreatedAsFree = outcome.kind === 'locked' || !hasActiveEntitlement(entitlement);
     if (!wasSubscriber || !isTreatedAsFree) return outcome;
     // The server may not know this uid's purchase yet: send it the device's receipts.
-    await refreshEntitlement();
-    const shouldRetry = outcome.kind === 'locked' && hasActiveEntitlement(entitlement);
-    return shouldRetry ? requestSession(subScene) : outcome;
+    const refresh = refreshEntitlement();
+    if (outcome.kind !== 'locked') return outcome;
+    await refresh;
+    return hasActiveEntitlement(entitlement) ? requestSession(subScene) : outcome;
   }
 
   // Starts run one at a time: a concurrent one would report the other as unconfirmed.
