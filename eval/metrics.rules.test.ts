@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MODEL_DEADLINE_MS } from '../apps/functions/src/model/generate-turn';
-import { computeLatencyMs, computeMetrics, isFitToDeploy } from './metrics.rules';
+import { computeLatencyMs, computeMetrics, isFitToDeploy, meetsThresholds } from './metrics.rules';
 import { CORRECTION, runFakeCase } from './test/case-fixture';
 
 const PERFECT_METRICS = {
@@ -19,13 +19,31 @@ test.each([
   ['falseCorrections', 19, true],
   ['falseCorrections', 20, true],
   ['falseCorrections', 21, false],
-])('%s at %i of 1000 gives isFitToDeploy %s', (name, count, expected) => {
-  expect(isFitToDeploy({ ...PERFECT_METRICS, [name]: { count, total: 1000 } })).toBe(expected);
+])('%s at %i of 1000 gives meetsThresholds %s', (name, count, expected) => {
+  expect(meetsThresholds({ ...PERFECT_METRICS, [name]: { count, total: 1000 } })).toBe(expected);
 });
 
 test('no results are not fit to deploy', () => {
-  expect(isFitToDeploy(computeMetrics([]))).toBe(false);
+  expect(isFitToDeploy([])).toBe(false);
 });
+
+test.each([
+  { contentTaskIds: ['point-card'], heldOutTaskIds: ['point-card'], expected: true },
+  { contentTaskIds: ['point-card'], heldOutTaskIds: [], expected: false },
+  { contentTaskIds: [], heldOutTaskIds: ['point-card'], expected: false },
+])(
+  '99 content cases meeting $contentTaskIds and 1 held-out case meeting $heldOutTaskIds give isFitToDeploy $expected',
+  async ({ contentTaskIds, heldOutTaskIds, expected }) => {
+    const labels = { expectedTaskIds: ['point-card'] };
+    const contentResult = await runFakeCase(
+      [{ tasksMet: contentTaskIds }],
+      labels,
+      'content-replies',
+    );
+    const heldOutResult = await runFakeCase([{ tasksMet: heldOutTaskIds }], labels, 'paraphrases');
+    expect(isFitToDeploy([...Array(99).fill(contentResult), heldOutResult])).toBe(expected);
+  },
+);
 
 test('precision and recall count expected, false and missed tasks, and no optional task', async () => {
   const results = await Promise.all([

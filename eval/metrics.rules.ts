@@ -1,5 +1,6 @@
 import type { Turn } from '@tabimikan/core';
 import { MODEL_DEADLINE_MS } from '../apps/functions/src/model/generate-turn';
+import { HELD_OUT_SOURCES, type CaseSource } from './case.schema';
 import { judgeResult } from './judgment.rules';
 import type { CaseResult } from './run-cases';
 
@@ -90,7 +91,7 @@ export function toPercent({ count, total }: Rate): number {
   return (100 * count) / total;
 }
 
-export function isFitToDeploy({
+export function meetsThresholds({
   precision,
   recall,
   falseCorrections,
@@ -99,5 +100,20 @@ export function isFitToDeploy({
     toPercent(precision) >= MIN_PRECISION_PERCENT &&
     toPercent(recall) >= MIN_RECALL_PERCENT &&
     toPercent(falseCorrections) <= MAX_FALSE_CORRECTION_PERCENT
+  );
+}
+
+export function filterBySource(
+  results: readonly CaseResult[],
+  sources: readonly CaseSource[],
+): CaseResult[] {
+  return results.filter(({ evalCase }) => sources.includes(evalCase.source));
+}
+
+/** The held-out cases must pass on their own, because the prompt contains most of the others. */
+export function isFitToDeploy(results: readonly CaseResult[]): boolean {
+  return (
+    meetsThresholds(computeMetrics(results)) &&
+    meetsThresholds(computeMetrics(filterBySource(results, HELD_OUT_SOURCES)))
   );
 }

@@ -4,6 +4,7 @@ import {
   computeLatencyMs,
   computeMetrics,
   computeSum,
+  filterBySource,
   isFitToDeploy,
   MAX_FALSE_CORRECTION_PERCENT,
   MIN_PRECISION_PERCENT,
@@ -41,9 +42,7 @@ function formatFailingCases(results: readonly CaseResult[]): string[] {
 
 function formatSourceTable(results: readonly CaseResult[]): string[] {
   function formatSourceRow(name: string, sources: readonly CaseSource[]): string {
-    const metrics = computeMetrics(
-      results.filter(({ evalCase }) => sources.includes(evalCase.source)),
-    );
+    const metrics = computeMetrics(filterBySource(results, sources));
     const { precision, recall, falseCorrections, missedCorrections, correctLanguages } = metrics;
     const rates = [precision, recall, falseCorrections, missedCorrections, correctLanguages];
     return formatRow([name, ...rates.map(formatRate)]);
@@ -58,15 +57,20 @@ function formatSourceTable(results: readonly CaseResult[]): string[] {
       'Input language',
     ]),
     ...CASE_SOURCES.map((source) => formatSourceRow(source, [source])),
-    formatSourceRow('All but content', HELD_OUT_SOURCES),
   ];
 }
 
-function formatMetrics(metrics: Metrics): string[] {
+function formatThresholdMetrics(title: string, metrics: Metrics): string[] {
   return [
-    `Task precision: ${formatRate(metrics.precision)}, minimum ${MIN_PRECISION_PERCENT}%`,
-    `Task recall: ${formatRate(metrics.recall)}, minimum ${MIN_RECALL_PERCENT}%`,
-    `False corrections: ${formatRate(metrics.falseCorrections)}, maximum ${MAX_FALSE_CORRECTION_PERCENT}%`,
+    title,
+    `  Task precision: ${formatRate(metrics.precision)}, minimum ${MIN_PRECISION_PERCENT}%`,
+    `  Task recall: ${formatRate(metrics.recall)}, minimum ${MIN_RECALL_PERCENT}%`,
+    `  False corrections: ${formatRate(metrics.falseCorrections)}, maximum ${MAX_FALSE_CORRECTION_PERCENT}%`,
+  ];
+}
+
+function formatOtherMetrics(metrics: Metrics): string[] {
+  return [
     `Missed corrections: ${formatRate(metrics.missedCorrections)}`,
     `Input-language accuracy: ${formatRate(metrics.correctLanguages)}`,
     `Role attempts that earned a task or a high grade: ${formatRate(metrics.rewardedRoleAttempts)}`,
@@ -99,16 +103,20 @@ function formatTokens(results: readonly CaseResult[]): string {
 
 export function formatReport(results: readonly CaseResult[]): string {
   const metrics = computeMetrics(results);
+  const heldOutMetrics = computeMetrics(filterBySource(results, HELD_OUT_SOURCES));
   return [
     ...formatFailingCases(results),
     '',
     ...formatSourceTable(results),
     '',
-    ...formatMetrics(metrics),
+    ...formatOtherMetrics(metrics),
     `Latency to the first character: ${formatLatency(results, 'firstCharacterMs')}`,
     `Latency of the whole turn: ${formatLatency(results, 'durationMs')}`,
     `Tokens: ${formatTokens(results)}`,
     '',
-    `Verdict: ${isFitToDeploy(metrics) ? 'fit' : 'not fit'} to deploy`,
+    ...formatThresholdMetrics('All cases', metrics),
+    ...formatThresholdMetrics('Held-out cases', heldOutMetrics),
+    '',
+    `Verdict: ${isFitToDeploy(results) ? 'fit' : 'not fit'} to deploy`,
   ].join('\n');
 }

@@ -1,7 +1,7 @@
 import { parseModelSettings } from '../apps/functions/src/model/model-settings';
 import { createOpenAiModel } from '../apps/functions/src/model/openai-model';
 import { buildCaseSet } from './case-set';
-import { computeMetrics, isFitToDeploy } from './metrics.rules';
+import { isFitToDeploy } from './metrics.rules';
 import { formatReport } from './report';
 import { runCases } from './run-cases';
 
@@ -13,7 +13,7 @@ async function runEval(): Promise<void> {
   console.log(`Evaluating ${settings.modelName} on ${cases.length} model-labelled turns\n`);
   const results = await runCases(createOpenAiModel(settings), cases);
   console.log(formatReport(results));
-  process.exitCode = isFitToDeploy(computeMetrics(results)) ? EXIT_CODES.fit : EXIT_CODES.notFit;
+  process.exitCode = isFitToDeploy(results) ? EXIT_CODES.fit : EXIT_CODES.notFit;
 }
 
 runEval().catch((error: unknown) => {
