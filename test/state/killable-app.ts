@@ -1,3 +1,4 @@
+import type { Services } from '@tabimikan/mobile/src/platform/services';
 import { createRuntime } from '@tabimikan/mobile/src/state/runtime';
 import type { TestDevice } from '../support/test-device';
 
@@ -10,7 +11,7 @@ export function launchKillableApp({ services }: TestDevice) {
     remainingWriteCount -= 1;
   }
 
-  const runtime = createRuntime({
+  const killableServices: Services = {
     ...services,
     backend: {
       call: async (...parameters) =>
@@ -23,9 +24,10 @@ export function launchKillableApp({ services }: TestDevice) {
       set: (key, value) => writeIfAlive(() => services.storage.set(key, value)),
       remove: (key) => writeIfAlive(() => services.storage.remove(key)),
     },
-  });
+  };
   return {
-    runtime,
+    services: killableServices,
+    runtime: createRuntime(killableServices),
     killAfterWrites(writeCount: number) {
       remainingWriteCount = writeCount;
     },
