@@ -1,5 +1,5 @@
 import { createFakeModel } from '@tabimikan/functions/test/fake-model';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   countFreeSessions,
   readHistory,
@@ -148,3 +148,16 @@ test.each([1, 2, 3, 4, 5, 6, 7])(
     expect(readHistory(relaunchedRuntime)).toHaveLength(1);
   },
 );
+
+test('ending can be repeated after a storage write fails', async () => {
+  const { device, runtime } = await startSession();
+  await sendHints(runtime, 4);
+  vi.spyOn(device.services.storage, 'set').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await expect(runtime.conversation.endPractice()).rejects.toThrow('No space left on device');
+
+  await runToCompletion(runtime.conversation.endPractice());
+
+  expect(runtime.progress.getState().points).toBe(20);
+});

@@ -131,7 +131,10 @@ export function createConversationService(
       const session = currentSession.getActiveSession();
       if (session === null) return Promise.resolve(null);
       if (ending?.sessionId !== session.id) {
-        ending = { sessionId: session.id, historyIndex: scoreSession(session) };
+        const historyIndex = scoreSession(session).finally(() => {
+          if (ending?.sessionId === session.id) ending = null;
+        });
+        ending = { sessionId: session.id, historyIndex };
       }
       return ending.historyIndex;
     },
