@@ -1,7 +1,7 @@
 import { FAKE_UTTERANCE_MS } from '@tabimikan/dev-mobile/src/stand-ins/fake-synthesizer';
 import { createFakeModel, VALID_OUTPUT } from '@tabimikan/functions/test/fake-model';
 import { CLOSING_LINE_DELAY_MS } from '@tabimikan/mobile/src/features/practice/usePracticeExit';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   CHECKOUT_LINES,
   OPENING_LINE,
@@ -86,6 +86,18 @@ test('starts the delay before Result only when the closing line has been spoken'
 
   await advanceTime(1);
   expect(readActiveSession(device)).toBeNull();
+});
+
+test('offers a slow replay only on the button that was tapped', async () => {
+  device.server.model = createFakeModel();
+  await resumeCheckout(device, { shouldReadRepliesAloud: false });
+  await sendTurns(BAG_LINE, BAG_LINE);
+
+  const [, firstReplyButton] = screen.getAllByRole('button', { name: '朗读' });
+  if (firstReplyButton) fireEvent.press(firstReplyButton);
+  await advanceTime(FAKE_UTTERANCE_MS);
+
+  expect(screen.getAllByRole('button', { name: '慢速朗读' })).toHaveLength(1);
 });
 
 describe('listening mode', () => {

@@ -1,6 +1,7 @@
-import { AppText, Badge, SPACING } from '@tabimikan/ui';
+import { AppText, SPACING } from '@tabimikan/ui';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { CircleMarker } from '../CircleMarker';
 import type { HelpText } from './speech.strings';
 
 export function HelpSteps({ steps }: Pick<HelpText, 'steps'>): ReactElement {
@@ -8,8 +9,8 @@ export function HelpSteps({ steps }: Pick<HelpText, 'steps'>): ReactElement {
   return (
     <View style={styles.list}>
       {platformSteps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <Badge label={`${index + 1}`} tone="brand" />
+        <View key={step} style={styles.step}>
+          <CircleMarker content={index + 1} tone="brand" size={24} />
           <AppText style={styles.text}>{step}</AppText>
         </View>
       ))}
@@ -19,6 +20,6 @@ export function HelpSteps({ steps }: Pick<HelpText, 'steps'>): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.md },
-  step: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.md },
+  step: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   text: { flex: 1 },
 });

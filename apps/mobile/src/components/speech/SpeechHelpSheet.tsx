@@ -1,12 +1,21 @@
-import { Callout, Sheet, useToast, type ButtonAction } from '@tabimikan/ui';
+import { Callout, Sheet, useToast, type ButtonAction, type IconComponent } from '@tabimikan/ui';
 import { useMutation } from '@tanstack/react-query';
+import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneSlash';
+import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
+import { WaveformSlashIcon } from 'phosphor-react-native/src/icons/WaveformSlash';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { useServices } from '../../platform/services.context';
-import { HelpIcon } from './HelpIcon';
+import { CircleMarker } from '../CircleMarker';
 import { HelpSteps } from './HelpSteps';
 import type { HelpTopic } from './speech.context';
 import { HELP_TEXTS, SPEECH_STRINGS } from './speech.strings';
+
+const ICONS: Record<HelpTopic, IconComponent> = {
+  'no-voice': SpeakerSlashIcon,
+  'permission-denied': MicrophoneSlashIcon,
+  unavailable: WaveformSlashIcon,
+};
 
 interface SpeechHelpSheetProps {
   topic: HelpTopic | null;
@@ -39,21 +48,24 @@ export function SpeechHelpSheet({ topic, onClose }: SpeechHelpSheetProps): React
 
   if (topic === null) return <Sheet isOpen={false} onClose={closeSheet} />;
 
-  const later: ButtonAction = {
+  const dismissAction: ButtonAction = {
     label: SPEECH_STRINGS.later,
     variant: 'secondary',
     onPress: closeSheet,
   };
   const actionsByTopic: Record<HelpTopic, ButtonAction[]> = {
     'no-voice': [
-      later,
+      dismissAction,
       {
         label: SPEECH_STRINGS.recheckVoice,
         isLoading: voiceCheck.isPending,
         onPress: () => voiceCheck.mutate(undefined, { onSuccess: reportVoiceCheck }),
       },
     ],
-    'permission-denied': [later, { label: SPEECH_STRINGS.openSettings, onPress: openSettings }],
+    'permission-denied': [
+      dismissAction,
+      { label: SPEECH_STRINGS.openSettings, onPress: openSettings },
+    ],
     unavailable: [{ label: SPEECH_STRINGS.acknowledge, onPress: closeSheet }],
   };
   const { title, message, steps, note } = HELP_TEXTS[topic];
@@ -62,7 +74,7 @@ export function SpeechHelpSheet({ topic, onClose }: SpeechHelpSheetProps): React
     <Sheet
       isOpen
       onClose={closeSheet}
-      illustration={<HelpIcon topic={topic} />}
+      illustration={<CircleMarker content={ICONS[topic]} tone="brand" size={68} />}
       title={title}
       message={message}
       actions={actionsByTopic[topic]}

@@ -10,7 +10,7 @@ export interface HelpText {
 export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
   'no-voice': {
     title: '先装一个日语语音',
-    message: '这台手机还不会读日语。装好以后，不联网也能听。',
+    message: '这台手机还不会读日语。\n装好以后，不联网也能听。',
     steps: {
       ios: [
         '打开“设置”，进入“辅助功能”',
@@ -27,7 +27,7 @@ export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
   },
   'permission-denied': {
     title: '还不能用麦克风',
-    message: '允许后就能开口练。声音只在这台手机上转成文字。',
+    message: '允许后就能开口练。\n声音只在这台手机上转成文字。',
     steps: {
       ios: ['点下面的“去设置”', '打开“麦克风”，再回来点话筒'],
       android: ['点下面的“去设置”，进入“权限”', '允许使用“麦克风”，再回来点话筒'],
@@ -36,7 +36,7 @@ export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
   },
   unavailable: {
     title: '这台手机还听不懂日语',
-    message: '为了不上传你的声音，需要手机自带的离线日语识别。',
+    message: '为了不上传你的声音，\n需要手机自带的离线日语识别。',
     steps: {
       ios: [
         '打开“设置”，进入“通用”里的“键盘”',

@@ -13,9 +13,9 @@ interface SpeakButtonState {
 /** Consecutive taps on one line alternate between the normal and the slow rate. */
 export function useSpeakButton(line: SpokenLine): SpeakButtonState {
   const { controller } = useSpeechContext();
-  const { speakLines, stopSpeaking } = useSpeech();
+  const { speakLines, stopSpeaking, slowReplayJa } = useSpeech();
   const isPlaying = useStore(controller, ({ playback }) => playback?.ja === line.ja);
-  const isSlow = useStore(controller, ({ slowReplayJa }) => slowReplayJa === line.ja);
+  const isSlow = slowReplayJa === line.ja;
 
   if (isPlaying && !isSlow) return { isPlaying, nextAction: 'stop', onPress: stopSpeaking };
   return {

@@ -20,6 +20,8 @@ interface Speech {
   stopSpeaking(): void;
   /** The index into the `lines` of this hook's own call, or null when it is not speaking. */
   playingIndex: number | null;
+  /** The line that this hook played alone at the normal rate, until any other speech starts. */
+  slowReplayJa: string | null;
 }
 
 /** Speech stops when the calling component unmounts or its screen loses focus. */
@@ -30,6 +32,9 @@ export function useSpeech(): Speech {
   const ownerId = useId();
   const playingIndex = useStore(controller, ({ playback }) =>
     playback?.ownerId === ownerId ? playback.lineIndex : null,
+  );
+  const slowReplayJa = useStore(controller, ({ slowReplay }) =>
+    slowReplay?.ownerId === ownerId ? slowReplay.ja : null,
   );
 
   useFocusEffect(useCallback(() => () => controller.stopPlayback(ownerId), [controller, ownerId]));
@@ -50,5 +55,5 @@ export function useSpeech(): Speech {
   );
   const stopSpeaking = useCallback(() => controller.stopPlayback(), [controller]);
 
-  return { speakLines, stopSpeaking, playingIndex };
+  return { speakLines, stopSpeaking, playingIndex, slowReplayJa };
 }

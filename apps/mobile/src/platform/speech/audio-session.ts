@@ -7,9 +7,13 @@ import { Platform } from 'react-native';
  */
 export function selectPlaybackAudioSession(): void {
   if (Platform.OS !== 'ios') return;
-  ExpoSpeechRecognitionModule.setCategoryIOS({
-    category: 'playback',
-    categoryOptions: ['mixWithOthers'],
-    mode: 'spokenAudio',
-  });
+  try {
+    ExpoSpeechRecognitionModule.setCategoryIOS({
+      category: 'playback',
+      categoryOptions: ['mixWithOthers'],
+      mode: 'spokenAudio',
+    });
+  } catch {
+    // iOS can refuse the change during a phone call. The next playback selects the category again.
+  }
 }

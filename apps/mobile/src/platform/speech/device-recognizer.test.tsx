@@ -53,6 +53,7 @@ async function startRecognition(onInterimTranscript = jest.fn()) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  mockModule.setCategoryIOS.mockReset();
   mockEvents.removeAllListeners();
   Object.assign(mockDevice, { hasJapaneseModel: true, isPermissionGranted: true });
   setApiLevel(34);
@@ -152,4 +153,14 @@ test('removes its listeners and restores the iOS audio session at the end', asyn
   mockEvents.emit('end');
   expect(mockEvents.eventNames()).toEqual([]);
   expect(mockModule.setCategoryIOS).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+});
+
+test('keeps the transcript when a phone call holds the iOS audio session', async () => {
+  mockModule.setCategoryIOS.mockImplementation(() => {
+    throw new Error('Insufficient priority');
+  });
+  const { result } = await startRecognition();
+  emitResult('袋を', false);
+  emitError('interrupted');
+  expect(await result).toEqual({ transcript: '袋を', failure: 'interrupted' });
 });

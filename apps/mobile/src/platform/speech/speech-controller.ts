@@ -28,7 +28,7 @@ interface Playback {
 interface SpeechState {
   playback: Playback | null;
   /** The line that the learner last played alone at the normal rate. */
-  slowReplayJa: string | null;
+  slowReplay: Playback | null;
 }
 
 /** Allows one playback or one recognition at a time, since they share the audio session. */
@@ -45,7 +45,7 @@ export function createSpeechController(
 ): SpeechController {
   const { setState, ...store } = createStore<SpeechState>(() => ({
     playback: null,
-    slowReplayJa: null,
+    slowReplay: null,
   }));
   let activeRequest: PlaybackRequest | null = null;
   let activeRecognition: Recognition | null = null;
@@ -67,7 +67,8 @@ export function createSpeechController(
     const hasSlowReplay = lines.length === 1 && !isSlow && !isAutomatic;
     for (const [lineIndex, { ja, kana }] of lines.entries()) {
       if (activeRequest !== request) break;
-      setState({ playback: { ownerId, lineIndex, ja }, slowReplayJa: hasSlowReplay ? ja : null });
+      const playback = { ownerId, lineIndex, ja };
+      setState({ playback, slowReplay: hasSlowReplay ? playback : null });
       await synthesizer.speak({ text: toSpeechText(ja, kana), voiceId, rate });
     }
     return null;
