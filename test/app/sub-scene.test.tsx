@@ -7,16 +7,17 @@ import {
 import { CALL_TIMEOUT_MS } from '@tabimikan/mobile/src/platform/backend/backend.client';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
+import { delayServerResponses, OPENING_LINE } from '../support/practice-actions';
 import { advanceTime, pressButton, renderApp } from '../support/render-app';
 import { countFreeSessions, startCheckout } from '../support/runtime-actions';
 import { createTestDevice, type TestDevice } from '../support/test-device';
 
-const OPENING_LINE = 'いらっしゃいませ。レジ袋はご利用ですか。';
 const CONSENT_TITLE = '和 AI 对话之前';
 const REPLACEMENT_TITLE = '还有一段对话没聊完';
+const RETRY_FAILED_MESSAGE = '刚才重试了，还是不行';
 const HOTEL_ID = 'hotel-check-in';
-/** Covers the fade of a closing sheet. */
-const SETTLE_MS = 1_000;
+/** Exceeds the fade of a closing sheet and the minimum duration of a failed retry. */
+const TRANSITION_MS = 1_000;
 
 // The presets default to a font scale of 2, at which Practice opens with its checklist collapsed.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
@@ -36,12 +37,12 @@ function openSubScene(device: TestDevice, subSceneId = CHECKOUT_ID) {
   return renderApp(device, { name: 'SubScene', params: { subSceneId } });
 }
 
-async function pressAndSettle(name: string) {
+async function pressAndAdvanceTime(name: string) {
   await pressButton(name);
-  await advanceTime(SETTLE_MS);
+  await advanceTime(TRANSITION_MS);
 }
 
-function readState(device: TestDevice) {
+function readPracticeState(device: TestDevice) {
   const runtime = device.launchRuntime();
   return {
     freeSessionCount: countFreeSessions(device, runtime),
@@ -49,7 +50,7 @@ function readState(device: TestDevice) {
   };
 }
 
-const UNTOUCHED_STATE = { freeSessionCount: 3, activeSubSceneId: null };
+const INITIAL_STATE = { freeSessionCount: 3, activeSubSceneId: null };
 const STARTED_STATE = { freeSessionCount: 2, activeSubSceneId: CHECKOUT_ID };
 
 test('shows the summary, role and tasks, and records the visit', async () => {
@@ -68,12 +69,12 @@ describe('starting', () => {
     const device = createConsentedDevice();
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.getByLabelText(OPENING_LINE)).toBeOnTheScreen();
     expect(screen.getByText('便利店店员')).toBeOnTheScreen();
     expect(screen.getByText('主动向店员要小票')).toBeOnTheScreen();
-    expect(readState(device)).toEqual(STARTED_STATE);
+    expect(readPracticeState(device)).toEqual(STARTED_STATE);
   });
 
   test('acceptance check 7: with 3 sessions used, Practice opens the Paywall', async () => {
@@ -82,11 +83,11 @@ describe('starting', () => {
     await openSubScene(device);
     expect(screen.getByRole('button', { name: '开始练习' })).toHaveTextContent(/解锁/);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.getByRole('button', { name: '恢复购买' })).toBeOnTheScreen();
     expect(screen.queryByText(CONSENT_TITLE)).toBeNull();
-    expect(readState(device).activeSubSceneId).toBeNull();
+    expect(readPracticeState(device).activeSubSceneId).toBeNull();
   });
 
   test('starts once for the shouldStart parameter', async () => {
@@ -96,10 +97,10 @@ describe('starting', () => {
       name: 'SubScene',
       params: { subSceneId: CHECKOUT_ID, shouldStart: true },
     });
-    await advanceTime(SETTLE_MS);
+    await advanceTime(TRANSITION_MS);
 
     expect(screen.getByLabelText(OPENING_LINE)).toBeOnTheScreen();
-    expect(readState(device)).toEqual(STARTED_STATE);
+    expect(readPracticeState(device)).toEqual(STARTED_STATE);
   });
 
   test('starts from the end of the Preview', async () => {
@@ -107,23 +108,19 @@ describe('starting', () => {
     await openSubScene(device);
 
     await pressButton('预习');
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.queryByText('会发生什么')).toBeNull();
     expect(screen.getByLabelText(OPENING_LINE)).toBeOnTheScreen();
-    expect(readState(device)).toEqual(STARTED_STATE);
+    expect(readPracticeState(device)).toEqual(STARTED_STATE);
   });
 
   test('stays on the Preview when a slow start finishes there, and offers to resume', async () => {
     const device = createConsentedDevice();
     await openSubScene(device);
-    const { handleRequest } = device.server;
-    const latencyMs = 5 * SETTLE_MS;
-    device.server.handleRequest = async (...args) => {
-      await new Promise((resolve) => setTimeout(resolve, latencyMs));
-      return handleRequest(...args);
-    };
-    await pressAndSettle('开始练习');
+    const latencyMs = 5 * TRANSITION_MS;
+    delayServerResponses(device, latencyMs);
+    await pressAndAdvanceTime('开始练习');
     expect(screen.getByRole('button', { name: '正在准备' })).toBeDisabled();
 
     await pressButton('预习');
@@ -140,11 +137,11 @@ describe('consent', () => {
     const device = createTestDevice();
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
     expect(screen.getByText(/测试模型/)).toBeOnTheScreen();
-    await pressAndSettle('同意并开始');
+    await pressAndAdvanceTime('同意并开始');
 
-    expect(readState(device)).toEqual(STARTED_STATE);
+    expect(readPracticeState(device)).toEqual(STARTED_STATE);
     expect(device.launchRuntime().settings.getState().consentedProviderName).toBe('测试模型');
   });
 
@@ -152,13 +149,13 @@ describe('consent', () => {
     const device = createTestDevice();
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
-    await pressAndSettle('暂不同意');
+    await pressAndAdvanceTime('开始练习');
+    await pressAndAdvanceTime('暂不同意');
     expect(screen.queryByText(CONSENT_TITLE)).toBeNull();
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.getByText(CONSENT_TITLE)).toBeOnTheScreen();
-    expect(readState(device)).toEqual(UNTOUCHED_STATE);
+    expect(readPracticeState(device)).toEqual(INITIAL_STATE);
   });
 
   test('is asked again when the provider has changed', async () => {
@@ -166,7 +163,7 @@ describe('consent', () => {
     device.launchRuntime().settings.changeSettings({ consentedProviderName: '旧模型' });
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.getByText(CONSENT_TITLE)).toBeOnTheScreen();
   });
@@ -178,19 +175,19 @@ describe('consent', () => {
     device.launchRuntime().entitlement.saveEntitlement(buildEntitlement(new Date(2027, 1, 20)));
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.getByText(CONSENT_TITLE)).toBeOnTheScreen();
   });
 
   test('hides for the privacy page and returns after it', async () => {
     await openSubScene(createTestDevice());
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     fireEvent.press(screen.getByRole('link', { name: '查看隐私政策' }));
-    await advanceTime(SETTLE_MS);
+    await advanceTime(TRANSITION_MS);
     expect(screen.queryByText(CONSENT_TITLE)).toBeNull();
-    await pressAndSettle('返回');
+    await pressAndAdvanceTime('返回');
 
     expect(screen.getByText(CONSENT_TITLE)).toBeOnTheScreen();
   });
@@ -208,7 +205,7 @@ describe('an active session', () => {
     exhaustAllowance(device);
     await openSubScene(device);
 
-    await pressAndSettle('继续对话');
+    await pressAndAdvanceTime('继续对话');
 
     expect(screen.getByLabelText(OPENING_LINE)).toBeOnTheScreen();
   });
@@ -223,13 +220,13 @@ describe('an active session', () => {
   ])('of another sub-scene asks first: $action', async ({ action, expectedState }) => {
     const device = await createDeviceWithActiveCheckout();
     await openSubScene(device, HOTEL_ID);
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
     expect(screen.getByText(REPLACEMENT_TITLE)).toBeOnTheScreen();
 
-    await pressAndSettle(action);
+    await pressAndAdvanceTime(action);
 
     expect(screen.queryByText(REPLACEMENT_TITLE)).toBeNull();
-    expect(readState(device)).toEqual(expectedState);
+    expect(readPracticeState(device)).toEqual(expectedState);
   });
 });
 
@@ -239,13 +236,49 @@ describe('a failed start', () => {
     device.conditions.connection = 'offline';
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
     expect(screen.getByText('需要网络')).toBeOnTheScreen();
-    await pressAndSettle('先去预习');
+    await pressAndAdvanceTime('先去预习');
 
     expect(screen.getByText('会发生什么')).toBeOnTheScreen();
-    expect(readState(device)).toEqual(UNTOUCHED_STATE);
+    expect(readPracticeState(device)).toEqual(INITIAL_STATE);
   });
+
+  test('shows a retry in progress, then says that it failed', async () => {
+    const device = createTestDevice();
+    device.conditions.connection = 'offline';
+    await openSubScene(device);
+    await pressAndAdvanceTime('开始练习');
+    expect(screen.queryByText(RETRY_FAILED_MESSAGE)).toBeNull();
+
+    await pressButton('重试');
+    await advanceTime(1);
+    expect(screen.getByRole('button', { name: '重试' })).toBeBusy();
+    await advanceTime(TRANSITION_MS);
+
+    expect(screen.getByText(RETRY_FAILED_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '重试' })).toBeEnabled();
+  });
+
+  test.each([
+    { isSubscriber: false, expectedCount: 1 },
+    { isSubscriber: true, expectedCount: 0 },
+  ])(
+    'mentions the allowance only to a free learner: %o',
+    async ({ isSubscriber, expectedCount }) => {
+      const device = createTestDevice();
+      device.conditions.connection = 'offline';
+      if (isSubscriber) {
+        device.launchRuntime().entitlement.saveEntitlement(buildEntitlement(device.clock.now()));
+      }
+      await openSubScene(device);
+
+      await pressAndAdvanceTime('开始练习');
+
+      expect(screen.getByText('需要网络')).toBeOnTheScreen();
+      expect(screen.queryAllByText(/免费次数没有扣除/)).toHaveLength(expectedCount);
+    },
+  );
 
   test('shows the network notice instead of the Paywall when offline and locked', async () => {
     const device = createTestDevice();
@@ -253,7 +286,7 @@ describe('a failed start', () => {
     exhaustAllowance(device);
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.getByText('需要网络')).toBeOnTheScreen();
   });
@@ -272,11 +305,11 @@ describe('a failed start', () => {
       await pressButton('开始练习');
       await advanceTime(CALL_TIMEOUT_MS);
       expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-      expect(readState(device)).toEqual(UNTOUCHED_STATE);
+      expect(readPracticeState(device)).toEqual(INITIAL_STATE);
 
       device.conditions.connection = 'online';
-      await pressAndSettle('重试');
-      expect(readState(device)).toEqual(STARTED_STATE);
+      await pressAndAdvanceTime('重试');
+      expect(readPracticeState(device)).toEqual(STARTED_STATE);
     },
   );
 
@@ -294,10 +327,10 @@ describe('a failed start', () => {
     device.server.handleRequest = () => Promise.reject(new CallableError(reason, reason));
     await openSubScene(device);
 
-    await pressAndSettle('开始练习');
+    await pressAndAdvanceTime('开始练习');
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: expectedAction })).toBeOnTheScreen();
-    expect(readState(device)).toEqual(UNTOUCHED_STATE);
+    expect(readPracticeState(device)).toEqual(INITIAL_STATE);
   });
 });

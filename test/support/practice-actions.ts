@@ -2,13 +2,10 @@ import { createScriptedModel } from '@tabimikan/dev-functions/src/scripted-model
 import { CHECKOUT_ID } from '@tabimikan/dev-mobile/src/gallery/sample-data';
 import { FAKE_UTTERANCE_MS } from '@tabimikan/dev-mobile/src/stand-ins/fake-synthesizer';
 import { CLOSING_LINE_DELAY_MS } from '@tabimikan/mobile/src/features/practice/usePracticeExit';
-import {
-  getFreeSessionCount,
-  getLocalDate,
-} from '@tabimikan/mobile/src/state/allowance/allowance.rules';
 import type { Settings } from '@tabimikan/mobile/src/state/settings/settings.store';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, renderApp } from './render-app';
+import { countFreeSessions } from './runtime-actions';
 import type { TestDevice } from './test-device';
 
 const CHUNK_DELAY_MS = 20;
@@ -67,6 +64,14 @@ export function slowDownModel(device: TestDevice) {
   device.server.model = createScriptedModel({ chunkDelayMs: CHUNK_DELAY_MS });
 }
 
+export function delayServerResponses({ server }: TestDevice, latencyMs: number) {
+  const { handleRequest } = server;
+  server.handleRequest = async (...args) => {
+    await new Promise((resolve) => setTimeout(resolve, latencyMs));
+    return handleRequest(...args);
+  };
+}
+
 /** Advances time in steps of one chunk until the slow model's reply is complete. */
 export async function streamReply(onChunk: () => void = () => {}) {
   while (screen.queryByLabelText('对方正在回复') !== null) {
@@ -89,6 +94,5 @@ export function readClosedSession(device: TestDevice) {
 }
 
 export function readFreeSessionCount(device: TestDevice) {
-  const allowance = device.launchRuntime().allowance.getState();
-  return getFreeSessionCount(allowance, getLocalDate(device.clock.now()));
+  return countFreeSessions(device, device.launchRuntime());
 }

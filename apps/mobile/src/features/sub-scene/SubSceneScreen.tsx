@@ -79,6 +79,7 @@ function SubSceneContent({ navigation, route }: ScreenProps<'SubScene'>): ReactE
       />
       <StartFailureSheet
         failure={start.failure}
+        isRetrying={start.isStarting}
         onRetry={start.onRetry}
         onClose={start.onDismiss}
         onPreview={() => {

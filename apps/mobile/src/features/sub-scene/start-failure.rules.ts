@@ -1,27 +1,31 @@
 import type { FailureReason } from '../../platform/backend/backend.client';
 
+export type StartFailureKind =
+  'network' | 'unreachable' | 'rolling-limit' | 'rate-limit' | 'unknown-sub-scene' | 'unexpected';
+
 export interface StartFailure {
-  kind:
-    'network' | 'unreachable' | 'rolling-limit' | 'rate-limit' | 'unknown-sub-scene' | 'unexpected';
-  /** False when an immediate retry would fail in the same way. */
-  isRetryable: boolean;
+  kind: StartFailureKind;
+  /** True when the attempt that failed was a retry. */
+  isRepeated: boolean;
 }
 
-export const UNEXPECTED_FAILURE: StartFailure = { kind: 'unexpected', isRetryable: true };
-
-export function classifyStartFailure(reason: FailureReason): StartFailure {
+export function classifyStartFailure(reason: FailureReason): StartFailureKind {
   switch (reason) {
     case 'offline':
     case 'sign-in-failed':
     case 'timeout':
-      return { kind: 'network', isRetryable: true };
+      return 'network';
     case 'unreachable':
     case 'rate-limit':
-      return { kind: reason, isRetryable: true };
     case 'rolling-limit':
     case 'unknown-sub-scene':
-      return { kind: reason, isRetryable: false };
+      return reason;
     default:
-      return UNEXPECTED_FAILURE;
+      return 'unexpected';
   }
+}
+
+/** False when an immediate retry would fail in the same way. */
+export function isRetryable({ kind }: StartFailure): boolean {
+  return kind !== 'rolling-limit' && kind !== 'unknown-sub-scene';
 }

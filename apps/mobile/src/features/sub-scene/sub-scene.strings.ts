@@ -25,7 +25,7 @@ export const SUB_SCENE_STRINGS = {
   },
   replacement: {
     title: '还有一段对话没聊完',
-    formatMessage: (titleZh: string) => `开始新的练习会放弃“${titleZh}”的对话，那一次不计成绩。`,
+    formatMessage: (titleZh: string) => `“${titleZh}”还在进行中。\n放弃的对话不计成绩。`,
     resume: '回到那段对话',
     confirm: '放弃并开始新练习',
     cancel: '取消',
@@ -33,21 +33,14 @@ export const SUB_SCENE_STRINGS = {
   retry: '重试',
   dismiss: '知道了',
   previewFirst: '先去预习',
+  retryFailed: '刚才重试了，还是不行',
+  allowanceKept: '免费次数没有扣除。',
   failures: {
-    network: {
-      title: '需要网络',
-      message: '联网后就能对话，免费次数没有扣除。\n预习不用联网，现在就能看。',
-    },
-    unreachable: { title: '暂时连不上服务器', message: '请稍后再试，免费次数没有扣除。' },
-    'rolling-limit': {
-      title: '先休息一下吧',
-      message: '最近 24 小时开始的练习太多了，请晚些再来。\n免费次数没有扣除。',
-    },
-    'rate-limit': { title: '操作有点快', message: '等一分钟再试，免费次数没有扣除。' },
-    'unknown-sub-scene': {
-      title: '这个场景暂时不能练习',
-      message: '请更新应用，或过几天再来。免费次数没有扣除。',
-    },
-    unexpected: { title: '没能开始对话', message: '出了点问题，请再试一次。免费次数没有扣除。' },
+    network: { title: '需要网络', message: '联网后就能对话，预习不用联网。' },
+    unreachable: { title: '暂时连不上服务器', message: '请稍后再试。' },
+    'rolling-limit': { title: '先休息一下吧', message: '24 小时内练得太多了，请晚些再来。' },
+    'rate-limit': { title: '操作有点快', message: '请等一分钟再试。' },
+    'unknown-sub-scene': { title: '这个场景暂时不能练习', message: '请更新应用，或过几天再来。' },
+    unexpected: { title: '没能开始对话', message: '出了点问题，请再试一次。' },
   },
 } as const;

@@ -11,14 +11,21 @@ import {
   type StartOutcome,
 } from '../../state/sessions/start-practice.service';
 import { useActiveSession } from '../../state/sessions/useActiveSession';
-import { classifyStartFailure, UNEXPECTED_FAILURE, type StartFailure } from './start-failure.rules';
+import { classifyStartFailure, type StartFailure } from './start-failure.rules';
+
+/** A retry that fails at once, as it does offline, shows its spinner for this long. */
+const FAILED_RETRY_DELAY_MS = 600;
 
 type StartStep =
   StartOutcome | { kind: 'needs-consent' } | { kind: 'needs-replacement'; titleZh: string };
 
 interface StartRequest {
   isReplacementConfirmed: boolean;
+  /** The failure whose sheet stays open during the request. */
+  retriedFailure: StartFailure | null;
 }
+
+const FIRST_REQUEST: StartRequest = { isReplacementConfirmed: false, retriedFailure: null };
 
 interface PracticeStart {
   isResumable: boolean;
@@ -58,12 +65,25 @@ export function usePracticeStart(
     return runtime.startPractice(subScene);
   }
 
-  const { mutate, reset, data, variables, isPending, isError } = useMutation({
-    mutationFn: advanceStart,
+  const {
+    mutate,
+    reset,
+    data,
+    variables = FIRST_REQUEST,
+    isPending,
+    isError,
+  } = useMutation({
+    async mutationFn(request: StartRequest) {
+      const step = await advanceStart(request);
+      if (step.kind === 'failed' && request.retriedFailure !== null) {
+        await new Promise((resolve) => setTimeout(resolve, FAILED_RETRY_DELAY_MS));
+      }
+      return step;
+    },
   });
 
   // React Query skips a callback of `mutate` once the screen has unmounted.
-  function requestStart(request: StartRequest = { isReplacementConfirmed: false }): void {
+  function requestStart(request = FIRST_REQUEST): void {
     mutate(request, {
       onSuccess({ kind }) {
         if (!navigation.isFocused()) reset();
@@ -92,24 +112,31 @@ export function usePracticeStart(
     if (shouldStart) consumeStartParameter();
   }, [shouldStart]);
 
+  function getFailure(): StartFailure | null {
+    if (isPending) return variables.retriedFailure;
+    const isRepeated = variables.retriedFailure !== null;
+    if (isError) return { kind: 'unexpected', isRepeated };
+    return data?.kind === 'failed' ? { kind: classifyStartFailure(data.reason), isRepeated } : null;
+  }
+
   // A modal covers the whole navigator, so it hides while another screen is on top.
   const step = isFocused ? data : undefined;
-  const reportedFailure = step?.kind === 'failed' ? classifyStartFailure(step.reason) : null;
+  const failure = isFocused ? getFailure() : null;
 
   return {
     isResumable,
     isStarting: isPending,
     isConsentOpen: step?.kind === 'needs-consent',
     replacedTitleZh: step?.kind === 'needs-replacement' ? step.titleZh : null,
-    failure: isFocused && isError ? UNEXPECTED_FAILURE : reportedFailure,
+    failure,
     onPractice: handlePractice,
     onConsent() {
       runtime.settings.changeSettings({ consentedProviderName: aiProviderName });
       requestStart();
     },
-    onConfirmReplacement: () => requestStart({ isReplacementConfirmed: true }),
+    onConfirmReplacement: () => requestStart({ ...FIRST_REQUEST, isReplacementConfirmed: true }),
     onResume: handleResume,
-    onRetry: () => requestStart(variables),
+    onRetry: () => requestStart({ ...variables, retriedFailure: failure }),
     onDismiss: reset,
   };
 }

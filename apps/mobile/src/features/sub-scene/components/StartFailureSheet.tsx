@@ -1,14 +1,17 @@
 import { POSE_IMAGES } from '@tabimikan/art';
-import { Sheet } from '@tabimikan/ui';
+import { Callout, Sheet, type ButtonAction } from '@tabimikan/ui';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { StartFailure } from '../start-failure.rules';
-import { SUB_SCENE_STRINGS } from '../sub-scene.strings';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { usePracticeAccess } from '../../../state/allowance/usePracticeAccess';
+import { isRetryable, type StartFailure } from '../start-failure.rules';
+import { SUB_SCENE_STRINGS as STRINGS } from '../sub-scene.strings';
 
 interface StartFailureSheetProps {
   /** Null hides the sheet. */
   failure: StartFailure | null;
+  isRetrying: boolean;
   onRetry: () => void;
   onPreview: () => void;
   onClose: () => void;
@@ -16,26 +19,42 @@ interface StartFailureSheetProps {
 
 export function StartFailureSheet({
   failure,
+  isRetrying,
   onRetry,
   onPreview,
   onClose,
 }: StartFailureSheetProps): ReactElement {
-  const content = failure === null ? null : SUB_SCENE_STRINGS.failures[failure.kind];
+  const isFree = usePracticeAccess().kind === 'free';
+  const hasRetryFailed = failure?.isRepeated === true && !isRetrying;
+
+  useEffect(() => {
+    if (hasRetryFailed) AccessibilityInfo.announceForAccessibility(STRINGS.retryFailed);
+  }, [hasRetryFailed]);
+
+  if (failure === null) return <Sheet isOpen={false} onClose={onClose} />;
+
+  const { title, message } = STRINGS.failures[failure.kind];
+  const secondaryAction: ButtonAction = isRetryable(failure)
+    ? { label: STRINGS.retry, isLoading: isRetrying, onPress: onRetry }
+    : { label: STRINGS.dismiss, onPress: onClose };
+
   return (
     <Sheet
-      isOpen={failure !== null}
+      isOpen
       onClose={onClose}
       illustration={<Image source={POSE_IMAGES.offline} style={styles.illustration} />}
-      title={content?.title}
-      message={content?.message}
+      title={title}
+      message={isFree ? `${message}\n${STRINGS.allowanceKept}` : message}
       actionLayout="paired"
       actions={[
-        failure?.isRetryable
-          ? { label: SUB_SCENE_STRINGS.retry, variant: 'secondary', onPress: onRetry }
-          : { label: SUB_SCENE_STRINGS.dismiss, variant: 'secondary', onPress: onClose },
-        { label: SUB_SCENE_STRINGS.previewFirst, onPress: onPreview },
+        { ...secondaryAction, variant: 'secondary' },
+        { label: STRINGS.previewFirst, onPress: onPreview },
       ]}
-    />
+    >
+      {failure.isRepeated && (
+        <Callout tone="danger" icon={WarningCircleIcon} message={STRINGS.retryFailed} />
+      )}
+    </Sheet>
   );
 }
 
