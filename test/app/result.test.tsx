@@ -160,6 +160,19 @@ describe('the actions', () => {
     expect(screen.getByText('今日还可免费练 1 次')).toBeOnTheScreen();
   });
 
+  test.each([
+    { tasksMet: [], expectedLabel: '再练一次' },
+    { tasksMet: ['bag'], expectedLabel: '下一个场景' },
+  ])(
+    'with $tasksMet met, the main action is $expectedLabel',
+    async ({ tasksMet, expectedLabel }) => {
+      await openResult({ turns: [buildTurn({ tasksMet })] });
+
+      const actions = screen.getAllByRole('button', { name: /再练一次|下一个场景/ });
+      expect(actions.at(-1)).toHaveTextContent(expectedLabel);
+    },
+  );
+
   test('Next reuses the Sub-scene screen and starts nothing', async () => {
     await startCheckout(createDeviceWithOneTurnPractice());
     await finishPractice();

@@ -31,5 +31,5 @@ export const RESULT_STRINGS = {
   growthAction: '查看成绩',
   unavailableAction: '返回',
   unavailableTitle: '这次的成绩打不开了',
-  unavailableBody: '你的成长值和最高分都还在，可以接着练。',
+  unavailableBody: '成长值和最高分都还在。',
 };

@@ -12,6 +12,8 @@ export interface ResultState {
   stage: MascotStage;
   missedTasks: MissedTask[];
   isRetryLocked: boolean;
+  /** True when no task was met and Retry is not locked. Retry is then the main action. */
+  isRetryRecommended: boolean;
   /** Null when a content update removed the sub-scene. */
   onRetry: (() => void) | null;
   /** Null after the last sub-scene. */
@@ -37,6 +39,7 @@ export function useResult({ navigation, route }: ScreenProps<'Result'>): ResultS
     stage: getStage(points),
     missedTasks: subScene ? getMissedTasks(subScene, session.result.tasksMet) : [],
     isRetryLocked: access.kind === 'locked',
+    isRetryRecommended: session.result.tasksMet.length === 0 && access.kind !== 'locked',
     // `popTo` reuses the Sub-scene screen under Result, so the stack does not grow.
     onRetry:
       subScene &&

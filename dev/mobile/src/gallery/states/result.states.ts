@@ -2,6 +2,7 @@ import { MASCOT_STAGES, MIN_POINTS_BY_STAGE } from '@tabimikan/core';
 import type { Runtime } from '@tabimikan/mobile/src/state/runtime';
 import type { EndedSession } from '@tabimikan/mobile/src/state/sessions/session.schema';
 import type { GalleryState } from '../gallery-state';
+import type { GalleryStep } from '../gallery-step';
 import {
   buildEndedSession,
   buildTurn,
@@ -13,6 +14,7 @@ import {
 const RESULT_ROUTE = { name: 'Result', params: { historyIndex: 0 } } as const;
 const WAIT_FOR_SCORE = { kind: 'wait', durationMs: 1200 } as const;
 const WAIT_FOR_GROWTH = { kind: 'wait', durationMs: 1800 } as const;
+const SCROLL_STEPS: GalleryStep[] = [WAIT_FOR_SCORE, { kind: 'scroll-to-end' }];
 
 const CORRECT_TURNS = CHECKOUT_TURNS.map((turn) => ({ ...turn, quality: 10, correction: null }));
 const COUNTER_MISTAKE_TURN = buildTurn({
@@ -24,6 +26,7 @@ const COUNTER_MISTAKE_TURN = buildTurn({
     noteZh: '袋子是薄的东西，量词用「枚」。',
   },
 });
+const THREE_MISTAKE_TURNS = [COUNTER_MISTAKE_TURN, ...CHECKOUT_TURNS.slice(1)];
 
 function buildResultState(
   name: string,
@@ -45,6 +48,14 @@ function buildResultState(
 export const RESULT_STATES: GalleryState[] = [
   buildResultState('all-tasks', {}),
   buildResultState('some-tasks', { turns: CHECKOUT_TURNS.slice(0, 2), hintedTaskIds: ['bag'] }),
+  {
+    ...buildResultState('one-correction-end', { turns: CHECKOUT_TURNS.slice(0, 2) }),
+    steps: SCROLL_STEPS,
+  },
+  {
+    ...buildResultState('three-corrections-end', { turns: THREE_MISTAKE_TURNS }),
+    steps: SCROLL_STEPS,
+  },
   buildResultState('no-tasks', {
     turns: [buildTurn({ text: '我不要袋子', inputLanguage: 'chinese', tasksMet: [] })],
   }),
@@ -54,10 +65,8 @@ export const RESULT_STATES: GalleryState[] = [
     previousBestScore: 68,
     hintedTaskIds: ['bag', 'receipt'],
   }),
-  buildResultState(
-    'retry-locked',
-    { turns: [COUNTER_MISTAKE_TURN, ...CHECKOUT_TURNS.slice(1)] },
-    (runtime) => seedUsedSessions(runtime, 3),
+  buildResultState('retry-locked', { turns: THREE_MISTAKE_TURNS }, (runtime) =>
+    seedUsedSessions(runtime, 3),
   ),
   buildResultState('last-sub-scene', {
     subSceneId: 'emergency-earthquake',

@@ -1,25 +1,25 @@
 import { BottomBar, ButtonGroup, type ButtonAction } from '@tabimikan/ui';
-import { LockIcon } from 'phosphor-react-native/src/icons/Lock';
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { ReactElement } from 'react';
 import { RESULT_STRINGS } from '../result.strings';
 import type { ResultState } from '../useResult';
 
 type ResultActionsProps = Pick<
   ResultState,
-  'isRetryLocked' | 'onRetry' | 'onNext' | 'onOpenLevels'
+  'isRetryLocked' | 'isRetryRecommended' | 'onRetry' | 'onNext' | 'onOpenLevels'
 >;
 
-const LOCKED_RETRY_PROPS = { icon: LockIcon, 'aria-label': RESULT_STRINGS.retryLocked };
+const LOCKED_RETRY_PROPS = { icon: LockKeyIcon, 'aria-label': RESULT_STRINGS.retryLocked };
 
 export function ResultActions({
   isRetryLocked,
+  isRetryRecommended,
   onRetry,
   onNext,
   onOpenLevels,
 }: ResultActionsProps): ReactElement {
   const retryAction: ButtonAction | null = onRetry && {
     label: RESULT_STRINGS.retry,
-    variant: 'secondary',
     onPress: onRetry,
     ...(isRetryLocked && LOCKED_RETRY_PROPS),
   };
@@ -27,12 +27,16 @@ export function ResultActions({
     ? { label: RESULT_STRINGS.next, onPress: onNext }
     : { label: RESULT_STRINGS.allLevels, onPress: onOpenLevels };
 
+  function listActions(): ButtonAction[] {
+    if (retryAction === null) return [nextAction];
+    return isRetryRecommended
+      ? [{ ...nextAction, variant: 'secondary' }, retryAction]
+      : [{ ...retryAction, variant: 'secondary' }, nextAction];
+  }
+
   return (
     <BottomBar>
-      <ButtonGroup
-        layout="paired"
-        actions={retryAction ? [retryAction, nextAction] : [nextAction]}
-      />
+      <ButtonGroup layout="paired" actions={listActions()} />
     </BottomBar>
   );
 }
