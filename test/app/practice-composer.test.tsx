@@ -34,10 +34,10 @@ test.each([
   ['1 character', 'あ', false],
   ['200 characters', 'あ'.repeat(200), false],
   ['201 characters', 'あ'.repeat(201), true],
-])('with %s text, Send has the right disabled state', (_name, text, disabled) => {
+])('with %s text, Send is disabled only when the text is invalid', (_name, text, isDisabled) => {
   typeText(text);
 
-  expect(screen.getByRole('button', { name: '发送', disabled })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '发送', disabled: isDisabled })).toBeOnTheScreen();
 });
 
 test.each([
@@ -76,7 +76,7 @@ test('sends nothing when Enter confirms an IME candidate', async () => {
 test.each([
   ['valid', BAG_LINE, 1],
   ['over-long', 'あ'.repeat(201), 0],
-])("the keyboard's send key with %s text", async (_name, text, expectedCallCount) => {
+])("the keyboard's send key sends only valid text: %s", async (_name, text, expectedCallCount) => {
   typeText(text);
   fireEvent(getComposerInput(), 'submitEditing');
   await advanceTime();

@@ -187,6 +187,6 @@ test('refunds a session that expired with no turn', async () => {
   expireServerSession();
   await sendTurns(BAG_LINE);
 
-  expect(screen.getByText('这次对话已过期。这次不算，免费次数已退回。')).toBeOnTheScreen();
+  expect(screen.getByText('这次对话已过期。\n免费次数已退回。')).toBeOnTheScreen();
   expect(readFreeSessionCount(device)).toBe(3);
 });

@@ -1,12 +1,14 @@
 import { createFakeModel } from '@tabimikan/functions/test/fake-model';
 import * as aiMessageModule from '@tabimikan/mobile/src/components/chat/AiMessage';
 import * as learnerMessageModule from '@tabimikan/mobile/src/components/chat/LearnerMessage';
+import { MOTION } from '@tabimikan/ui';
 import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { AccessibilityInfo, Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   CHECKOUT_LINES,
+  delayServerResponses,
   getComposerInput,
   OPENING_LINE,
   readActiveSession,
@@ -87,6 +89,12 @@ describe('a conversation', () => {
 
     expect(screen.getByText('还可说 11 轮')).toBeOnTheScreen();
     expect(impactAsync).not.toHaveBeenCalled();
+  });
+
+  test('states the situation above the opening line', async () => {
+    await resumeCheckout(device);
+
+    expect(screen.getByText(/你拿着饭团/)).toBeOnTheScreen();
   });
 
   test('toggles the translation of a message', async () => {
@@ -215,6 +223,18 @@ describe('hints', () => {
     expect(getComposerInput()).toHaveDisplayValue('ふくろ');
   });
 
+  test('withdraws the undo action when the composer closes', async () => {
+    await resumeCheckout(device);
+    typeText('ふくろ');
+    await pressButton('提示');
+    await pressButton('填入');
+    await pressButton('结束');
+    await pressButton('仍然结束');
+    await advanceTime(MOTION.fadeMs);
+
+    expect(screen.queryByRole('button', { name: '撤销' })).toBeNull();
+  });
+
   test("fills in the model's hint after Chinese input", async () => {
     const hint = { ja: '袋をください。', kana: 'ふくろ を ください。', zh: '请给我袋子。' };
     device.server.model = createFakeModel([{ inputLanguage: 'chinese', hint }]);
@@ -251,6 +271,29 @@ describe('reporting a reply', () => {
 
     expect(await screen.findByText('已收到，谢谢你的反馈')).toBeOnTheScreen();
     expect(getReports()).toMatchObject([{ turnIndex: 0, reason: 'incorrect-japanese' }]);
+  });
+
+  test('does not close another sheet when a slow report completes', async () => {
+    const latencyMs = 5_000;
+    const correction = {
+      better: '袋をください。',
+      betterKana: 'ふくろ を ください。',
+      noteZh: '要用礼貌体。',
+    };
+    device.server.model = createFakeModel([{ correction }]);
+    await resumeCheckout(device);
+    await sendTurns('ふくろ、ほしい。');
+    delayServerResponses(device, latencyMs);
+    await pressButton('举报这条回复');
+    await pressButton('日语有错误');
+    await pressButton('取消');
+    await pressButton('有更好的说法');
+
+    await advanceTime(latencyMs);
+    await advanceTime(MOTION.fadeMs);
+
+    expect(getReports()).toHaveLength(1);
+    expect(screen.getByText('这样说更好')).toBeOnTheScreen();
   });
 
   test('keeps the sheet open after a failure', async () => {

@@ -7,6 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { CHAT_STRINGS } from './chat.strings';
 import { LearnerBubble } from './LearnerBubble';
 
+const CHIP_GAP = 6;
+
 interface LearnerMessageProps {
   turn: Turn;
   /** From `getNewTaskNumbers`. */
@@ -42,7 +44,7 @@ export function LearnerMessage({
         {taskNumbers.map((taskNumber) => (
           <Badge
             key={taskNumber}
-            label={CHAT_STRINGS.taskMet(taskNumber)}
+            label={CHAT_STRINGS.formatTaskMet(taskNumber)}
             tone="success"
             icon={CheckIcon}
             style={styles.taskChip}
@@ -53,12 +55,10 @@ export function LearnerMessage({
   );
 }
 
-const CHIP_OFFSET = 6;
-
 const styles = StyleSheet.create({
   chips: {
     alignItems: 'flex-start',
-    columnGap: CHIP_OFFSET,
+    columnGap: CHIP_GAP,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   correctionTarget: {
     borderRadius: RADIUS.badge,
     marginBottom: -SPACING.md,
-    paddingTop: CHIP_OFFSET,
+    paddingTop: CHIP_GAP,
   },
-  taskChip: { marginTop: CHIP_OFFSET },
+  taskChip: { marginTop: CHIP_GAP },
 });

@@ -4,5 +4,5 @@ export const CHAT_STRINGS = {
   report: '举报这条回复',
   revealText: '点一下看原文',
   correction: '有更好的说法',
-  taskMet: (taskNumber: number) => `任务 ${taskNumber} 完成`,
+  formatTaskMet: (taskNumber: number) => `任务 ${taskNumber} 完成`,
 } as const;

@@ -27,8 +27,9 @@ export const PRACTICE_STRINGS = {
   header: {
     leave: '离开对话',
     end: '结束',
-    turnsLeft: (turnCount: number) => `还可说 ${turnCount} 轮`,
-    lastTurns: (turnCount: number) => (turnCount === 1 ? '最后 1 轮' : `只剩 ${turnCount} 轮`),
+    formatRemainingTurns: (turnCount: number) => `还可说 ${turnCount} 轮`,
+    formatLastTurns: (turnCount: number) =>
+      turnCount === 1 ? '最后 1 轮' : `只剩 ${turnCount} 轮`,
     closed: '对话已结束',
     enableListeningMode: '开启盲听',
     disableListeningMode: '关闭盲听',
@@ -36,12 +37,13 @@ export const PRACTICE_STRINGS = {
   },
   checklist: {
     allTasksMet: '任务全部完成',
-    progress: (metCount: number, taskCount: number) => `任务清单，已完成 ${metCount}/${taskCount}`,
+    formatProgress: (metCount: number, taskCount: number) =>
+      `任务清单，已完成 ${metCount}/${taskCount}`,
     statuses: { met: '已完成', current: '当前任务', upcoming: '未完成' },
   },
   announcements: {
     replied: '对方回复了',
-    taskMet: (prompt: string) => `任务完成：${prompt}`,
+    formatTaskMet: (prompt: string) => `任务完成：${prompt}`,
   },
   messages: {
     waiting: '对方正在回复',
@@ -56,7 +58,7 @@ export const PRACTICE_STRINGS = {
     dismiss: '知道了',
   },
   hint: {
-    title: (prompt: string) => `提示 · ${prompt}`,
+    formatTitle: (prompt: string) => `提示 · ${prompt}`,
     afterChinese: '对方听不懂中文。试试说：',
     whenStuck: '可以试试这样说：',
     fill: '填入',
@@ -70,7 +72,8 @@ export const PRACTICE_STRINGS = {
     startDictation: '语音输入',
     stopDictation: '停止录音',
     listening: '正在听，请说日语',
-    counter: (length: number) => `${length}/${MAX_LEARNER_TEXT_LENGTH}`,
+    listeningPlaceholder: '……',
+    formatCounter: (length: number) => `${length}/${MAX_LEARNER_TEXT_LENGTH}`,
     tooLong: `最多 ${MAX_LEARNER_TEXT_LENGTH} 个字，删掉一些再发`,
     replaced: '已替换输入框里的内容',
     undo: '撤销',
@@ -91,29 +94,29 @@ export const PRACTICE_STRINGS = {
   },
   leaveDialog: {
     title: '要离开这次对话吗？',
-    message: (isFree: boolean) =>
-      `直接离开不计成绩，也没有成长值${isFree ? '，用掉的免费次数不会退回' : ''}。`,
+    formatMessage: (isFree: boolean) =>
+      `直接离开就没有成绩和成长值。${isFree ? '\n用掉的免费次数不会退回。' : ''}`,
     stay: '继续对话',
     end: '结束并查看成绩',
     leave: '直接离开',
   },
   endDialog: {
     title: '现在结束对话？',
-    message: (unmetTaskCount: number) =>
+    formatMessage: (unmetTaskCount: number) =>
       `还有 ${unmetTaskCount} 个任务没完成。\n现在结束，会按目前的表现打分。`,
-    noTurnMessage: '你还没说完一轮，现在结束没有成绩，也没有成长值。',
+    noTurnMessage: '你还没说完一轮。\n现在结束，没有成绩和成长值。',
     endWithoutScore: '仍然结束',
   },
   expiredDialog: {
     title: '这次对话已过期',
-    message: '隔得太久，没法接着聊了。已经说过的部分照常打分，成长值也不会少。',
+    message: '隔得太久，没法接着聊了。\n说过的部分照常计分。',
   },
   aborted: {
     title: '对话中断了',
     failures: '连续几次都没收到回复。',
     sessionLost: '这次对话已过期。',
-    refunded: '这次不算，免费次数已退回。',
-    notScored: '这次不计成绩，稍后再试试吧。',
+    refunded: '免费次数已退回。',
+    notScored: '这次不计成绩。',
     restart: '重新开始',
   },
 } as const;

@@ -1,5 +1,5 @@
 import { useToast } from '@tabimikan/ui';
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useRuntime } from '../../state/runtime.context';
 import { PRACTICE_STRINGS } from './practice.strings';
@@ -27,10 +27,13 @@ interface Draft {
 /** The composer's text, saved at each change so that it survives a restart. */
 export function useDraft(): Draft {
   const { currentSession } = useRuntime();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(currentSession.readDraft);
   const [inputSeed, setInputSeed] = useState({ key: 0, defaultValue: text, autoFocus: false });
+
+  // The undo action cannot work once the input is gone.
+  useEffect(() => hideToast, [hideToast]);
 
   function saveText(nextText: string): void {
     if (currentSession.getActiveSession() !== null) currentSession.saveDraft(nextText);

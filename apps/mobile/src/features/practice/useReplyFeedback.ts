@@ -31,7 +31,7 @@ export function useReplyFeedback(session: ActiveSession, { tasks }: SubScene): v
     if (taskNumbers.length > 0) void impactAsync(ImpactFeedbackStyle.Light);
     const taskMessages = tasks
       .filter((_task, index) => taskNumbers.includes(index + 1))
-      .map(({ promptZh }) => STRINGS.taskMet(promptZh));
+      .map(({ promptZh }) => STRINGS.formatTaskMet(promptZh));
     AccessibilityInfo.announceForAccessibility([...taskMessages, STRINGS.replied].join('。'));
   });
 

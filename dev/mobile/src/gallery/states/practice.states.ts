@@ -33,7 +33,7 @@ interface PracticeStateOptions extends Omit<GalleryState, 'id' | 'route' | 'seed
   settings?: Partial<Settings>;
 }
 
-function buildState(
+function buildPracticeState(
   name: string,
   { session, settings, ...state }: PracticeStateOptions = {},
 ): GalleryState {
@@ -50,15 +50,15 @@ function buildState(
   };
 }
 
-function tapButtons(...labels: string[]): GalleryStep[] {
+function buildTapSteps(...labels: string[]): GalleryStep[] {
   return labels.map((label) => ({ kind: 'tap', label }));
 }
 
-function stallReply(replyJa: string): CallableTransport {
+function createStalledTransport(replyJa: string): CallableTransport {
   return ({ onChunk }) => new Promise(() => onChunk?.({ replyJa, replyZh: '' }));
 }
 
-function failTurn(reason: ErrorReason, text: string): PracticeStateOptions {
+function buildFailureOptions(reason: ErrorReason, text: string): PracticeStateOptions {
   return {
     callables: { sendTurn: () => Promise.reject(new CallableError(reason, 'Gallery failure')) },
     steps: [...SEND_STEPS, { kind: 'wait-for-text', text }],
@@ -66,39 +66,64 @@ function failTurn(reason: ErrorReason, text: string): PracticeStateOptions {
 }
 
 export const PRACTICE_STATES: GalleryState[] = [
-  buildState('opening', { session: { turns: [] } }),
-  buildState('typing-tip', { session: { turns: [] }, settings: { hasSeenTypingTip: false } }),
-  buildState('waiting', { callables: { sendTurn: stallReply('') }, steps: SEND_STEPS }),
-  buildState('streaming', {
-    callables: { sendTurn: stallReply('かしこまりました。カードをこちらに') },
+  buildPracticeState('opening', { session: { turns: [] } }),
+  buildPracticeState('typing-tip', {
+    session: { turns: [] },
+    settings: { hasSeenTypingTip: false },
+  }),
+  buildPracticeState('waiting', {
+    callables: { sendTurn: createStalledTransport('') },
     steps: SEND_STEPS,
   }),
-  buildState('translation', { steps: tapButtons('显示中文') }),
-  buildState('checklist-toggled', { steps: tapButtons('任务清单') }),
-  buildState('romaji', {
+  buildPracticeState('streaming', {
+    callables: { sendTurn: createStalledTransport('かしこまりました。カードをこちらに') },
+    steps: SEND_STEPS,
+  }),
+  buildPracticeState('translation', { steps: buildTapSteps('显示中文') }),
+  buildPracticeState('checklist-toggled', { steps: buildTapSteps('任务清单') }),
+  buildPracticeState('romaji', {
     session: { turns: CHECKOUT_TURNS.slice(0, 3) },
     settings: { showRomaji: true },
   }),
-  buildState('hint', { steps: [...tapButtons('提示'), { kind: 'type', text: 'kaado de onegai' }] }),
-  buildState('chinese-input', { session: { turns: [...TWO_TURNS, CHINESE_TURN] } }),
-  buildState('correction', { steps: tapButtons('有更好的说法') }),
-  buildState('too-long', { steps: [{ kind: 'type', text: 'カードでお願いします。'.repeat(19) }] }),
-  buildState('listening-mode', { settings: { isListeningMode: true } }),
-  buildState('dictation', { steps: tapButtons('语音输入') }),
-  buildState('microphone-denied', {
-    devSettings: { microphone: 'denied' },
-    steps: tapButtons('语音输入'),
+  buildPracticeState('hint', {
+    steps: [...buildTapSteps('提示'), { kind: 'type', text: 'kaado de onegai' }],
   }),
-  buildState('report', { steps: tapButtons('举报这条回复') }),
-  buildState('timeout', failTurn('model-timeout', '回复超时，请重试')),
-  buildState('restored-turn', { session: { pendingText: 'カードでお願いします。' } }),
-  buildState('aborted', {
-    ...failTurn('model-timeout', '对话中断了'),
+  buildPracticeState('chinese-input', { session: { turns: [...TWO_TURNS, CHINESE_TURN] } }),
+  buildPracticeState('correction', { steps: buildTapSteps('有更好的说法') }),
+  buildPracticeState('too-long', {
+    steps: [{ kind: 'type', text: 'カードでお願いします。'.repeat(19) }],
+  }),
+  buildPracticeState('listening-mode', { settings: { isListeningMode: true } }),
+  buildPracticeState('dictation', { steps: buildTapSteps('语音输入') }),
+  buildPracticeState('microphone-denied', {
+    devSettings: { microphone: 'denied' },
+    steps: buildTapSteps('语音输入'),
+  }),
+  buildPracticeState('recognizer-unavailable', {
+    devSettings: { microphone: 'unavailable' },
+    steps: buildTapSteps('语音输入'),
+  }),
+  buildPracticeState('voice-missing', {
+    devSettings: { voice: 'missing' },
+    steps: buildTapSteps('朗读'),
+  }),
+  buildPracticeState('hint-undo', {
+    steps: [{ kind: 'type', text: 'kaado' }, ...buildTapSteps('提示', '填入')],
+  }),
+  buildPracticeState('report', { steps: buildTapSteps('举报这条回复') }),
+  buildPracticeState('timeout', buildFailureOptions('model-timeout', '回复超时，请重试')),
+  buildPracticeState('restored-turn', { session: { pendingText: 'カードでお願いします。' } }),
+  buildPracticeState('aborted', {
+    ...buildFailureOptions('model-timeout', '对话中断了'),
     session: { consecutiveFailureCount: 2 },
   }),
-  buildState('expired', failTurn('unknown-session', '这次对话已过期')),
-  buildState('leave-dialog', { steps: tapButtons('离开对话') }),
-  buildState('end-dialog', { steps: tapButtons('结束') }),
-  buildState('last-turn', { session: { turns: ELEVEN_TURNS } }),
-  buildState('finished', { session: { turns: CHECKOUT_TURNS } }),
+  buildPracticeState('expired', buildFailureOptions('unknown-session', '这次对话已过期')),
+  buildPracticeState('leave-dialog', { steps: buildTapSteps('离开对话') }),
+  buildPracticeState('end-dialog', { steps: buildTapSteps('结束') }),
+  buildPracticeState('end-dialog-no-turns', {
+    session: { turns: [] },
+    steps: buildTapSteps('结束'),
+  }),
+  buildPracticeState('last-turn', { session: { turns: ELEVEN_TURNS } }),
+  buildPracticeState('finished', { session: { turns: CHECKOUT_TURNS } }),
 ];

@@ -24,7 +24,7 @@ export function AbortedPanel({
   onLeave,
 }: AbortedPanelProps): ReactElement {
   const cause = getFailureEffect(reason) === 'counted' ? STRINGS.failures : STRINGS.sessionLost;
-  const message = cause + (isFree ? STRINGS.refunded : STRINGS.notScored);
+  const message = `${cause}\n${isFree ? STRINGS.refunded : STRINGS.notScored}`;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${STRINGS.title}。${message}`);

@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { PRACTICE_STRINGS } from '../practice.strings';
 
-const LABEL = PRACTICE_STRINGS.composer.label;
+const STRINGS = PRACTICE_STRINGS.composer;
 const MAX_VISIBLE_LINE_COUNT = 4;
 const MAX_FONT_SCALE = 1.6;
 const VERTICAL_PADDING = 11;
@@ -31,8 +31,9 @@ export function ComposerInput({
   const styles = useStyles();
   const colors = useColors();
   const isDictating = interimTranscript !== null;
-  const backdropText = text + (interimTranscript ?? '');
-  const isEmpty = backdropText === '';
+  const measuredText = text + (interimTranscript ?? '');
+  const isEmpty = measuredText === '';
+  const placeholder = isDictating ? STRINGS.listeningPlaceholder : STRINGS.label;
 
   return (
     <View style={styles.container}>
@@ -44,12 +45,12 @@ export function ComposerInput({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={selectStyles(styles, 'text', { hidden: !isEmpty && !isDictating })}
       >
-        {isEmpty ? LABEL : backdropText}
+        {isEmpty ? placeholder : measuredText}
       </AppText>
       <View style={selectStyles(styles, 'overlay', { hidden: isDictating })}>
         <TextInput
           {...inputProps}
-          aria-label={LABEL}
+          aria-label={STRINGS.label}
           multiline
           submitBehavior="submit"
           // `submitBehavior` overrides this on a phone; a browser needs it to submit on Enter.

@@ -12,20 +12,20 @@ import { Composer } from './Composer';
 import { CorrectionSheet } from './CorrectionSheet';
 import { ExitDialogs } from './ExitDialogs';
 import { ExpiredDialog } from './ExpiredDialog';
-import { TaskHint } from './TaskHint';
 import { MessageList } from './MessageList';
 import { PendingTurn } from './PendingTurn';
 import { PracticeHeader } from './PracticeHeader';
 import { ReportSheet } from './ReportSheet';
 import { RetryToast } from './RetryToast';
 import { TaskChecklist } from './TaskChecklist';
+import { TaskHint } from './TaskHint';
 
 export function Conversation(props: ConversationOptions): ReactElement {
   const { session, isActive, navigation } = props;
   const insets = useSafeAreaInsets();
   const { composerRef, subScene, status, isFinished, hintTask, sheet, exit, ...conversation } =
     useConversation(props);
-  const isOpen = isActive && !isFinished && !exit.isEnding;
+  const acceptsTurns = isActive && !isFinished && !exit.isEnding;
   const isSending = status.kind === 'sending';
   const closeSheet = (): void => conversation.setSheet(null);
 
@@ -83,24 +83,24 @@ export function Conversation(props: ConversationOptions): ReactElement {
       >
         <PracticeHeader
           subScene={subScene}
-          remainingTurnCount={isOpen ? getRemainingTurnCount(session) : null}
+          remainingTurnCount={acceptsTurns ? getRemainingTurnCount(session) : null}
           onLeave={navigation.goBack}
           onEnd={exit.openEndDialog}
         >
-          <TaskChecklist tasks={subScene.tasks} tasksMet={getTasksMet(session.turns)} />
+          <TaskChecklist subScene={subScene} tasksMet={getTasksMet(session.turns)} />
         </PracticeHeader>
         <MessageList
           session={session}
           subScene={subScene}
           onOpenSheet={conversation.setSheet}
-          onFillHint={isOpen ? conversation.fillComposer : null}
+          onFillHint={acceptsTurns ? conversation.fillComposer : null}
         >
           {session.pendingText !== null && (
             <PendingTurn
               text={session.pendingText}
               portrait={subScene.portrait}
               isSending={isSending}
-              onEdit={isOpen ? conversation.editPendingText : null}
+              onEdit={acceptsTurns ? conversation.editPendingText : null}
             />
           )}
         </MessageList>

@@ -15,9 +15,9 @@ interface ExitDialogsProps {
 export function ExitDialogs({ session, exit }: ExitDialogsProps): ReactElement {
   const hasTurns = session.turns.length > 0;
   const unmetTaskCount = session.taskCount - getTasksMet(session.turns).length;
-  const stay: ButtonAction = { label: LEAVE_STRINGS.stay, onPress: exit.closeDialog };
-  const end: ButtonAction = { label: LEAVE_STRINGS.end, onPress: exit.endPractice };
-  const leave: ButtonAction = {
+  const stayAction: ButtonAction = { label: LEAVE_STRINGS.stay, onPress: exit.closeDialog };
+  const endAction: ButtonAction = { label: LEAVE_STRINGS.end, onPress: exit.endPractice };
+  const leaveAction: ButtonAction = {
     label: LEAVE_STRINGS.leave,
     variant: 'danger',
     onPress: exit.leavePractice,
@@ -29,18 +29,25 @@ export function ExitDialogs({ session, exit }: ExitDialogsProps): ReactElement {
         isOpen={exit.dialogKind === 'leave'}
         onClose={exit.closeDialog}
         title={LEAVE_STRINGS.title}
-        message={LEAVE_STRINGS.message(session.allowanceDate !== null)}
-        actions={hasTurns ? [stay, { ...end, variant: 'secondary' }, leave] : [stay, leave]}
+        message={LEAVE_STRINGS.formatMessage(session.allowanceDate !== null)}
+        actions={
+          hasTurns
+            ? [stayAction, { ...endAction, variant: 'secondary' }, leaveAction]
+            : [stayAction, leaveAction]
+        }
       />
       <Dialog
         isOpen={exit.dialogKind === 'end'}
         onClose={exit.closeDialog}
         title={END_STRINGS.title}
-        message={hasTurns ? END_STRINGS.message(unmetTaskCount) : END_STRINGS.noTurnMessage}
+        message={hasTurns ? END_STRINGS.formatMessage(unmetTaskCount) : END_STRINGS.noTurnMessage}
         actions={
           hasTurns
-            ? [end, { ...stay, variant: 'secondary' }]
-            : [stay, { ...end, label: END_STRINGS.endWithoutScore, variant: 'secondary' }]
+            ? [endAction, { ...stayAction, variant: 'secondary' }]
+            : [
+                stayAction,
+                { ...endAction, label: END_STRINGS.endWithoutScore, variant: 'secondary' },
+              ]
         }
       />
     </>

@@ -23,7 +23,7 @@ export function LengthCounter({ length }: { length: number }): ReactElement | nu
         </AppText>
       )}
       <NumberText variant="caption" color={isTooLong ? 'dangerText' : 'textTertiary'}>
-        {STRINGS.counter(length)}
+        {STRINGS.formatCounter(length)}
       </NumberText>
     </View>
   );

@@ -1,5 +1,5 @@
 import { getCorrection, type SubScene } from '@tabimikan/core';
-import { SPACING } from '@tabimikan/ui';
+import { AppText, SPACING } from '@tabimikan/ui';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AiMessage } from '../../../components/chat/AiMessage';
@@ -25,7 +25,7 @@ interface MessageListProps {
 /** A conversation has at most 12 turns, so the list is not virtualized. */
 export function MessageList({
   session: { openingMessage, turns, pendingText },
-  subScene: { portrait, tasks },
+  subScene: { portrait, summaryZh, tasks },
   onOpenSheet,
   onFillHint,
   children,
@@ -44,6 +44,9 @@ export function MessageList({
       contentContainerStyle={styles.content}
       style={styles.list}
     >
+      <AppText variant="caption" color="textTertiary" style={styles.summary}>
+        {summaryZh}
+      </AppText>
       <AiMessage {...aiMessageProps} line={openingMessage} />
       {messageCount === 0 && <TypingTip />}
       {turns.map((turn, turnIndex) => {
@@ -79,5 +82,6 @@ export function MessageList({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  summary: { paddingHorizontal: SPACING.xs },
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
 });

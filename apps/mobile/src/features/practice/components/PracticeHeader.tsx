@@ -1,16 +1,23 @@
 import type { SubScene } from '@tabimikan/core';
-import { AppText, Button, createStyles, IconButton, RADIUS, SPACING } from '@tabimikan/ui';
+import {
+  AppText,
+  Button,
+  createStyles,
+  IconButton,
+  RADIUS,
+  SPACING,
+  useIsNarrowLayout,
+} from '@tabimikan/ui';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RolePortrait } from '../../../components/RolePortrait';
 import { PRACTICE_STRINGS } from '../practice.strings';
 import { ListeningModeButton } from './ListeningModeButton';
 
 const STRINGS = PRACTICE_STRINGS.header;
-const LAST_TURN_COUNT = 3;
-const MIN_WIDTH_FOR_PORTRAIT = 360;
+const WARNING_TURN_COUNT = 3;
 const MAX_FONT_SCALE = 1.4;
 
 interface PracticeHeaderProps {
@@ -31,15 +38,13 @@ export function PracticeHeader({
 }: PracticeHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.xs }]}>
       <View style={styles.row}>
         <IconButton icon={XIcon} label={STRINGS.leave} variant="muted" onPress={onLeave} />
-        {width / fontScale >= MIN_WIDTH_FOR_PORTRAIT && (
-          <RolePortrait portrait={subScene.portrait} size={40} />
-        )}
+        {!isNarrow && <RolePortrait portrait={subScene.portrait} size={40} />}
         <View style={styles.titles}>
           <AppText
             role="heading"
@@ -64,7 +69,7 @@ export function PracticeHeader({
 function TurnCounter({
   remainingTurnCount,
 }: Pick<PracticeHeaderProps, 'remainingTurnCount'>): ReactElement {
-  if (remainingTurnCount !== null && remainingTurnCount <= LAST_TURN_COUNT) {
+  if (remainingTurnCount !== null && remainingTurnCount <= WARNING_TURN_COUNT) {
     return (
       <AppText
         variant="caption"
@@ -72,13 +77,15 @@ function TurnCounter({
         color="dangerText"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {STRINGS.lastTurns(remainingTurnCount)}
+        {STRINGS.formatLastTurns(remainingTurnCount)}
       </AppText>
     );
   }
   return (
     <AppText variant="caption" color="textTertiary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {remainingTurnCount === null ? STRINGS.closed : STRINGS.turnsLeft(remainingTurnCount)}
+      {remainingTurnCount === null
+        ? STRINGS.closed
+        : STRINGS.formatRemainingTurns(remainingTurnCount)}
     </AppText>
   );
 }

@@ -20,10 +20,11 @@ export function ReportSheet({ sessionId, turnIndex, onClose }: ReportSheetProps)
   const report = useMutation({
     mutationFn: (input: { turnIndex: number; reason: ReportReason }) =>
       backend.call('reportReply', { sessionId, ...input }),
-    onSuccess({ kind }) {
+    onSuccess({ kind }, input) {
       if (kind === 'failure') return showToast({ message: STRINGS.failed, tone: 'danger' });
       showToast({ message: STRINGS.sent, tone: 'success' });
-      onClose();
+      // The learner may have opened another sheet during the request.
+      if (input.turnIndex === turnIndex) onClose();
     },
   });
 

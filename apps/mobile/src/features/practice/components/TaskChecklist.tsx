@@ -1,4 +1,4 @@
-import type { Task } from '@tabimikan/core';
+import { findFirstUnmetTask, type SubScene } from '@tabimikan/core';
 import { AppIcon, NumberText, PressableSurface, RADIUS, SPACING } from '@tabimikan/ui';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
@@ -13,18 +13,19 @@ const MIN_HEIGHT_FOR_OPEN_LIST = 700;
 const MAX_HEIGHT_RATIO = 0.3;
 
 interface TaskChecklistProps {
-  tasks: readonly Task[];
+  subScene: SubScene;
   tasksMet: readonly string[];
 }
 
 /** Collapsed, it shows only the current task. */
-export function TaskChecklist({ tasks, tasksMet }: TaskChecklistProps): ReactElement {
+export function TaskChecklist({ subScene, tasksMet }: TaskChecklistProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [prefersOpen, setPrefersOpen] = useState(height / fontScale >= MIN_HEIGHT_FOR_OPEN_LIST);
   const isOpen = prefersOpen && !isKeyboardVisible;
 
-  const currentTask = tasks.find(({ id }) => !tasksMet.includes(id));
+  const { tasks } = subScene;
+  const currentTask = findFirstUnmetTask(subScene, tasksMet);
   const openRows = tasks.map((task): TaskRowProps => {
     if (task === currentTask) return { prompt: task.promptZh, status: 'current' };
     return { prompt: task.promptZh, status: tasksMet.includes(task.id) ? 'met' : 'upcoming' };
@@ -34,7 +35,7 @@ export function TaskChecklist({ tasks, tasksMet }: TaskChecklistProps): ReactEle
     : { prompt: STRINGS.allTasksMet, status: 'met' };
   const rows = isOpen ? openRows : [collapsedRow];
   const label = [
-    STRINGS.progress(tasksMet.length, tasks.length),
+    STRINGS.formatProgress(tasksMet.length, tasks.length),
     ...rows.map(({ prompt, status }) => `${STRINGS.statuses[status]}：${prompt}`),
   ].join('。');
 

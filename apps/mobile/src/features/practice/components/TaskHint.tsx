@@ -32,7 +32,7 @@ export function TaskHint({ subScene, task, onFill, onClose }: TaskHintProps): Re
     >
       <View style={styles.header}>
         <AppText variant="label" weight="bold" color="brandText" style={styles.title}>
-          {STRINGS.title(task.promptZh)}
+          {STRINGS.formatTitle(task.promptZh)}
         </AppText>
         {replies.length > 1 && (
           <IconButton
