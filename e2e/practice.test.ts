@@ -89,3 +89,16 @@ test('Enter sends only after the IME has confirmed its candidate', async () => {
   await readText(page, '任务 1 完成');
   expect(await input.inputValue()).toBe('');
 });
+
+test('the field keeps its focus after Enter', async () => {
+  const page = await openApp();
+  await startCheckout(page);
+  const input = getComposerInput(page);
+  await input.fill('袋はいりません。');
+  await input.press('Enter');
+  await readText(page, '任务 1 完成');
+
+  await page.keyboard.type('motte');
+
+  expect(await input.inputValue()).toBe('motte');
+});

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { DevApp } from './DevApp';
 import { imitateFontScale } from './stand-ins/browser-font-scale';
+import { keepFocusAfterSubmit } from './stand-ins/browser-submit-behavior';
 
 const MAX_PHONE_WIDTH = 600;
 const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -27,6 +28,7 @@ const FRAME_STYLE: CSSProperties = {
 
 const isWideWindow = window.innerWidth > MAX_PHONE_WIDTH;
 setWasmUrl(lottiePlayerUrl);
+keepFocusAfterSubmit();
 globalThis.setFontScale = imitateFontScale;
 
 /** A wide window shows the app in a frame, so that modals and window sizes match a phone's. */
