@@ -1,5 +1,5 @@
 import { createFakeModel, VALID_OUTPUT } from '@tabimikan/functions/test/fake-model';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import {
   CHECKOUT_LINES,
@@ -15,7 +15,7 @@ import { advanceTime, pressButton } from '../support/render-app';
 import { createTestDevice, type TestDevice } from '../support/test-device';
 
 const [BAG_LINE] = CHECKOUT_LINES;
-const LEAVE_TITLE = '要离开这次对话吗？';
+const LEAVE_TITLE = '要离开对话吗？';
 
 let device: TestDevice;
 
@@ -81,7 +81,7 @@ describe('ending', () => {
     await resumeCheckout(device);
     await sendTurns(BAG_LINE);
     await pressButton('结束');
-    expect(screen.getByText(/还有 3 个任务没完成/)).toBeOnTheScreen();
+    expect(screen.getByText(/还差 3 个任务/)).toBeOnTheScreen();
 
     await pressButton('结束并查看成绩');
 
@@ -105,6 +105,26 @@ describe('ending', () => {
     await waitForClosingLine();
 
     expect(screen.getByText('任务全部完成！')).toBeOnTheScreen();
+  });
+
+  test('waits for the button once the learner touches the finished conversation', async () => {
+    await resumeCheckout(device);
+    await sendTurns(...CHECKOUT_LINES);
+    fireEvent(screen.getByTestId('message-list'), 'touchStart');
+    await waitForClosingLine();
+    expect(readActiveSession(device)).not.toBeNull();
+
+    await pressButton('查看成绩');
+    expect(screen.getByRole('button', { name: '再练一次' })).toBeOnTheScreen();
+  });
+
+  test('opens Result automatically after a touch before the last turn', async () => {
+    await resumeCheckout(device);
+    fireEvent(screen.getByTestId('message-list'), 'touchStart');
+    await sendTurns(...CHECKOUT_LINES);
+    await waitForClosingLine();
+
+    expect(screen.getByRole('button', { name: '再练一次' })).toBeOnTheScreen();
   });
 
   test('does not open Result while a correction is open', async () => {

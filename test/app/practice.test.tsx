@@ -304,7 +304,7 @@ describe('reporting a reply', () => {
     await pressButton('日语有错误');
 
     expect(screen.getByText('没能提交，请检查网络后再试一次')).toBeOnTheScreen();
-    expect(screen.getByText('这条回复有什么问题？')).toBeOnTheScreen();
+    expect(screen.getByText('哪里有问题？')).toBeOnTheScreen();
     expect(getReports()).toEqual([]);
   });
 });

@@ -13,7 +13,7 @@ import { countFreeSessions, startCheckout } from '../support/runtime-actions';
 import { createTestDevice, type TestDevice } from '../support/test-device';
 
 const CONSENT_TITLE = '和 AI 对话之前';
-const REPLACEMENT_TITLE = '还有一段对话没聊完';
+const REPLACEMENT_TITLE = '有对话还没聊完';
 const RETRY_FAILED_MESSAGE = '刚才重试了，还是不行';
 const HOTEL_ID = 'hotel-check-in';
 /** Exceeds the fade of a closing sheet and the minimum duration of a failed retry. */
@@ -214,7 +214,7 @@ describe('an active session', () => {
     { action: '取消', expectedState: STARTED_STATE },
     { action: '回到那段对话', expectedState: STARTED_STATE },
     {
-      action: '放弃并开始新练习',
+      action: '放弃并开始新的',
       expectedState: { freeSessionCount: 1, activeSubSceneId: HOTEL_ID },
     },
   ])('of another sub-scene asks first: $action', async ({ action, expectedState }) => {

@@ -10,7 +10,7 @@ export interface HelpText {
 export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
   'no-voice': {
     title: '先装一个日语语音',
-    message: '这台手机还不会读日语。\n装好以后，不联网也能听。',
+    message: '这台手机还不会读日语。\n装好后不联网也能听。',
     steps: {
       ios: [
         '打开“设置”，进入“辅助功能”',
@@ -35,7 +35,7 @@ export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
     note: '不想开口的时候，打字也一样能练。',
   },
   unavailable: {
-    title: '这台手机还听不懂日语',
+    title: '手机还听不懂日语',
     message: '为了不上传你的声音，\n需要手机自带的离线日语识别。',
     steps: {
       ios: [
@@ -49,7 +49,7 @@ export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
         '在设备端识别里下载“日语”，再回来试',
       ],
     },
-    note: '也可以切到日语键盘，用键盘上的话筒听写，或者直接打字。',
+    note: '也可以切到日语键盘，用键盘上的话筒听写。',
   },
 };
 

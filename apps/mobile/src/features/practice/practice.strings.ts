@@ -75,12 +75,12 @@ export const PRACTICE_STRINGS = {
     listeningPlaceholder: '……',
     formatCounter: (length: number) => `${length}/${MAX_LEARNER_TEXT_LENGTH}`,
     tooLong: `最多 ${MAX_LEARNER_TEXT_LENGTH} 个字，删掉一些再发`,
-    replaced: '已替换输入框里的内容',
+    replaced: '已替换原来的输入',
     undo: '撤销',
   },
   correction: { title: '这样说更好', close: '知道了' },
   report: {
-    title: '这条回复有什么问题？',
+    title: '哪里有问题？',
     message: '选一项，这一轮对话就会发给我们核查。',
     reasons: {
       offensive: '内容冒犯或不适宜',
@@ -93,7 +93,7 @@ export const PRACTICE_STRINGS = {
     failed: '没能提交，请检查网络后再试一次',
   },
   leaveDialog: {
-    title: '要离开这次对话吗？',
+    title: '要离开对话吗？',
     formatMessage: (isFree: boolean) =>
       `直接离开就没有成绩和成长值。${isFree ? '\n用掉的免费次数不会退回。' : ''}`,
     stay: '继续对话',
@@ -103,13 +103,13 @@ export const PRACTICE_STRINGS = {
   endDialog: {
     title: '现在结束对话？',
     formatMessage: (unmetTaskCount: number) =>
-      `还有 ${unmetTaskCount} 个任务没完成。\n现在结束，会按目前的表现打分。`,
+      `还差 ${unmetTaskCount} 个任务。\n现在结束，会按目前的表现打分。`,
     noTurnMessage: '你还没说完一轮。\n现在结束，没有成绩和成长值。',
     endWithoutScore: '仍然结束',
   },
   expiredDialog: {
     title: '这次对话已过期',
-    message: '隔得太久，没法接着聊了。\n说过的部分照常计分。',
+    message: '隔得太久，没法接着聊了。\n说过的照常计分。',
   },
   aborted: {
     title: '对话中断了',

@@ -25,6 +25,8 @@ export interface PracticeExit {
   openEndDialog(): void;
   closeDialog(): void;
   endPractice(): void;
+  /** Keeps a finished conversation on screen until `endPractice`. Before that it does nothing. */
+  cancelAutomaticEnd(): void;
   leavePractice(): void;
 }
 
@@ -37,6 +39,7 @@ export function usePracticeExit({
   const { conversation } = useRuntime();
   const isSpeaking = useStore(useSpeechContext().controller, ({ playback }) => playback !== null);
   const [dialog, setDialog] = useState<ExitDialog | null>(null);
+  const [isAutomaticEndCancelled, setIsAutomaticEndCancelled] = useState(false);
   const {
     mutate: endPractice,
     isIdle,
@@ -49,7 +52,8 @@ export function usePracticeExit({
     else setDialog({ kind: 'leave', action });
   });
 
-  const shouldEndAutomatically = isFinished && isIdle && !isSpeaking && !isSheetOpen;
+  const shouldEndAutomatically =
+    isFinished && isIdle && !isSpeaking && !isSheetOpen && !isAutomaticEndCancelled;
   useEffect(() => {
     if (!shouldEndAutomatically) return;
     const timeoutId = setTimeout(endPractice, CLOSING_LINE_DELAY_MS);
@@ -69,6 +73,7 @@ export function usePracticeExit({
       setDialog(null);
       endPractice();
     },
+    cancelAutomaticEnd: () => setIsAutomaticEndCancelled(isFinished),
     leavePractice() {
       if (dialog?.kind !== 'leave') return;
       conversation.leavePractice();

@@ -10,7 +10,7 @@ export const SUB_SCENE_STRINGS = {
   access: {
     formatFree: (sessionCount: number) => `今日还可免费练 ${sessionCount} 次`,
     unlimited: '无限练习，想练几次都可以',
-    locked: '今日免费次数已用完，明天零点恢复',
+    locked: '免费次数已用完，零点恢复',
     resumable: '上次的对话还在，继续不扣次数',
   },
   consent: {
@@ -24,10 +24,10 @@ export const SUB_SCENE_STRINGS = {
     decline: '暂不同意',
   },
   replacement: {
-    title: '还有一段对话没聊完',
-    formatMessage: (titleZh: string) => `“${titleZh}”还在进行中。\n放弃的对话不计成绩。`,
+    title: '有对话还没聊完',
+    formatMessage: (titleZh: string) => `“${titleZh}”还在进行中。\n放弃就不计成绩。`,
     resume: '回到那段对话',
-    confirm: '放弃并开始新练习',
+    confirm: '放弃并开始新的',
     cancel: '取消',
   },
   retry: '重试',

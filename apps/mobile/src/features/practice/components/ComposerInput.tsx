@@ -5,7 +5,7 @@ import { PRACTICE_STRINGS } from '../practice.strings';
 
 const STRINGS = PRACTICE_STRINGS.composer;
 const MAX_VISIBLE_LINE_COUNT = 4;
-const MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALE = 1.5;
 const VERTICAL_PADDING = 11;
 
 interface ComposerInputProps extends Pick<

@@ -93,6 +93,7 @@ export function Conversation(props: ConversationOptions): ReactElement {
           session={session}
           subScene={subScene}
           onOpenSheet={conversation.setSheet}
+          onTouchStart={exit.cancelAutomaticEnd}
           onFillHint={acceptsTurns ? conversation.fillComposer : null}
         >
           {session.pendingText !== null && (

@@ -16,6 +16,7 @@ interface MessageListProps {
   session: ActiveSession;
   subScene: SubScene;
   onOpenSheet(sheet: PracticeSheet): void;
+  onTouchStart(): void;
   /** Null when there is no composer to fill. */
   onFillHint: ((text: string) => void) | null;
   /** The pending turn. */
@@ -27,6 +28,7 @@ export function MessageList({
   session: { openingMessage, turns, pendingText },
   subScene: { portrait, summaryZh, tasks },
   onOpenSheet,
+  onTouchStart,
   onFillHint,
   children,
 }: MessageListProps): ReactElement {
@@ -40,6 +42,7 @@ export function MessageList({
     <ScrollView
       {...scrollProps}
       testID="message-list"
+      onTouchStart={onTouchStart}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       style={styles.list}

@@ -2,8 +2,7 @@ import type { JapaneseLine } from '@tabimikan/core';
 import { Callout, RADIUS } from '@tabimikan/ui';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { AI_BUBBLE_OFFSET } from '../../../components/chat/AiBubble';
+import { usePortraitOffset } from '../../../components/chat/usePortraitOffset';
 import { PRACTICE_STRINGS } from '../practice.strings';
 import { Suggestion } from './Suggestion';
 
@@ -17,17 +16,14 @@ interface ModelHintProps {
 
 /** The line that the model suggests when the learner wrote Chinese or is stuck. */
 export function ModelHint({ line, isAfterChinese, onFill }: ModelHintProps): ReactElement {
+  const marginLeft = usePortraitOffset();
   return (
     <Callout
       icon={LightbulbIcon}
       message={isAfterChinese ? STRINGS.afterChinese : STRINGS.whenStuck}
-      style={styles.callout}
+      style={{ borderRadius: RADIUS.button, marginLeft }}
     >
       <Suggestion line={line} onFill={onFill} />
     </Callout>
   );
 }
-
-const styles = StyleSheet.create({
-  callout: { borderRadius: RADIUS.button, marginLeft: AI_BUBBLE_OFFSET },
-});

@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { PRACTICE_STRINGS } from '../practice.strings';
-import { TaskRow, type TaskRowProps } from './TaskRow';
+import { MAX_CHECKLIST_FONT_SCALE, TaskRow, type TaskRowProps } from './TaskRow';
 
 const STRINGS = PRACTICE_STRINGS.checklist;
 const MIN_HEIGHT_FOR_OPEN_LIST = 700;
@@ -63,7 +63,11 @@ export function TaskChecklist({ subScene, tasksMet }: TaskChecklistProps): React
           ))}
         </View>
         <View style={styles.progress}>
-          <NumberText variant="caption" color="textTertiary">
+          <NumberText
+            maxFontSizeMultiplier={MAX_CHECKLIST_FONT_SCALE}
+            variant="caption"
+            color="textTertiary"
+          >
             {tasksMet.length}/{tasks.length}
           </NumberText>
           <AppIcon icon={isOpen ? CaretUpIcon : CaretDownIcon} size={16} color="textTertiary" />

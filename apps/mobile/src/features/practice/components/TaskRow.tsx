@@ -11,6 +11,9 @@ const ICONS = {
   upcoming: { icon: CircleIcon, color: 'textTertiary', weight: 'regular' },
 } as const;
 
+/** The checklist stays on screen, so larger text would leave no room for the messages. */
+export const MAX_CHECKLIST_FONT_SCALE = 1.6;
+
 export interface TaskRowProps {
   prompt: string;
   status: keyof typeof ICONS;
@@ -26,6 +29,7 @@ export function TaskRow({ prompt, status }: TaskRowProps): ReactElement {
       <AppText
         weight={isCurrent ? 'bold' : 'regular'}
         color={isCurrent ? 'textPrimary' : 'textTertiary'}
+        maxFontSizeMultiplier={MAX_CHECKLIST_FONT_SCALE}
         style={styles.prompt}
       >
         {prompt}
