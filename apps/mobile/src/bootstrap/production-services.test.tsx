@@ -42,10 +42,14 @@ function launchApp() {
 }
 
 beforeEach(() => {
+  // Firebase starts long timers, which would keep the test process alive.
+  jest.useFakeTimers({ advanceTimers: true });
   mockKeychain.clear();
   accountCount = 0;
   globalThis.fetch = jest.fn(respondAsAuthServer);
 });
+
+afterEach(() => jest.useRealTimers());
 
 test('the uid survives a restart', async () => {
   const uid = await launchApp().identity.signIn();

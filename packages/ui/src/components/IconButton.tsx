@@ -19,7 +19,7 @@ const VARIANTS = {
 
 interface IconButtonProps extends Pick<
   PressableSurfaceProps,
-  'style' | 'testID' | 'accessibilityHint' | 'aria-selected' | 'aria-expanded' | 'onLongPress'
+  'style' | 'testID' | 'accessibilityHint' | 'aria-selected' | 'aria-expanded'
 > {
   icon: IconComponent;
   /** The name that screen readers announce. */

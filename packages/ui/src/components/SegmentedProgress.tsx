@@ -7,33 +7,20 @@ import { RADIUS, SPACING } from '../tokens/layout';
 interface SegmentedProgressProps {
   completedCount: number;
   totalCount: number;
-  /** The name that screen readers announce. Omit it when adjacent text gives the counts. */
-  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-/** One segment for each step. The segments turn to the success colour when all are complete. */
+/** One segment for each step. It is hidden from screen readers: adjacent text gives the counts. */
 export function SegmentedProgress({
   completedCount,
   totalCount,
-  label,
   style,
 }: SegmentedProgressProps): ReactElement {
   const styles = useStyles();
-  const hasLabel = label !== undefined;
   const isComplete = completedCount >= totalCount;
 
   return (
-    <View
-      accessible={hasLabel}
-      aria-hidden={!hasLabel}
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={totalCount}
-      aria-valuenow={completedCount}
-      style={[styles.row, style]}
-    >
+    <View aria-hidden style={[styles.row, style]}>
       {Array.from({ length: totalCount }, (_, index) => (
         <View
           key={index}

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from 'react';
-import type { DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -12,16 +11,11 @@ import { MOTION } from '../tokens/motion';
 
 interface SkeletonProps {
   height: number;
-  width?: DimensionValue;
   radius?: number;
 }
 
 /** A pulsing placeholder in the shape of content that is loading. */
-export function Skeleton({
-  height,
-  width = '100%',
-  radius = RADIUS.badge,
-}: SkeletonProps): ReactElement {
+export function Skeleton({ height, radius = RADIUS.badge }: SkeletonProps): ReactElement {
   const colors = useColors();
   const opacity = useSharedValue(1);
 
@@ -35,7 +29,7 @@ export function Skeleton({
     <Animated.View
       aria-hidden
       style={[
-        { height, width, borderRadius: radius, backgroundColor: colors.border },
+        { height, width: '100%', borderRadius: radius, backgroundColor: colors.border },
         animatedStyle,
       ]}
     />

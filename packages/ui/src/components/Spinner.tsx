@@ -1,30 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '../theme/useColors';
 import type { ColorRole } from '../tokens/colors';
 
-interface SpinnerProps {
-  /** What is loading. Without it the spinner is hidden from screen readers. */
-  label?: string;
-  size?: 'small' | 'large';
-  color?: ColorRole;
-}
-
-export function Spinner({
-  label,
-  size = 'small',
-  color = 'brandText',
-}: SpinnerProps): ReactElement {
+/** Hidden from screen readers: the control or text beside it says what is loading. */
+export function Spinner({ color = 'brandText' }: { color?: ColorRole }): ReactElement {
   const colors = useColors();
-  const hasLabel = label !== undefined;
   return (
-    <ActivityIndicator
-      accessible={hasLabel}
-      role="progressbar"
-      aria-label={label}
-      aria-hidden={!hasLabel}
-      size={size}
-      color={colors[color]}
-    />
+    <View aria-hidden>
+      <ActivityIndicator color={colors[color]} />
+    </View>
   );
 }

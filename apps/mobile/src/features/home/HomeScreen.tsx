@@ -1,10 +1,7 @@
-import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { Screen, SPACING } from '@tabimikan/ui';
-import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { GrowthCelebration } from '../../components/GrowthCelebration';
+import { TabLayout } from '../../components/TabLayout';
 import type { TabScreenProps } from '../../platform/routes';
 import { useGrowthCelebration } from '../../state/progress/useGrowthCelebration';
 import { AccessCard } from './components/AccessCard';
@@ -20,20 +17,14 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const home = useHome();
   const growth = useGrowthCelebration();
   const isFocused = useIsFocused();
-  const insets = useSafeAreaInsets();
-  const tabBarHeight = useBottomTabBarHeight();
   const mascotVisibility = useScrollVisibility(MASCOT_BOTTOM);
-  const scrollViewRef = useRef<ScrollView>(null);
-  useScrollToTop(scrollViewRef);
 
   return (
-    <Screen style={{ paddingTop: insets.top }}>
-      <ScrollView
-        ref={scrollViewRef}
+    <>
+      <TabLayout
         testID="home-scroll-view"
         scrollEventThrottle={16}
         onScroll={mascotVisibility.onScroll}
-        contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + SPACING.xs }]}
       >
         <HomeHeader
           dayPeriod={home.dayPeriod}
@@ -59,12 +50,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
           onOpenPhrasebook={() => navigation.navigate('Phrasebook', { shouldFocusSearch: false })}
           onOpenEmergency={() => navigation.navigate('Emergency')}
         />
-      </ScrollView>
+      </TabLayout>
       <GrowthCelebration {...growth} actionLabel={HOME_STRINGS.growthAction} />
-    </Screen>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm },
-});

@@ -1,5 +1,13 @@
 import type { SubScene } from '@tabimikan/core';
-import { AppIcon, AppText, Badge, PressableSurface, SPACING, type Tone } from '@tabimikan/ui';
+import {
+  AppIcon,
+  AppText,
+  Badge,
+  PressableSurface,
+  SPACING,
+  type Tone,
+  useIsNarrowLayout,
+} from '@tabimikan/ui';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import type { ReactElement } from 'react';
@@ -30,12 +38,13 @@ export function SubSceneRow({
   onPress,
 }: SubSceneRowProps): ReactElement {
   const tone = TONE_BY_STATUS[status];
+  const isNarrow = useIsNarrowLayout();
   return (
     <PressableSurface onPress={onPress} pressedColor="surfacePressed" style={styles.row}>
       <CircleMarker
         content={status === 'practiced' ? CheckIcon : subScene.order}
         tone={tone}
-        size={36}
+        size={isNarrow ? 28 : 36}
       />
       <View style={styles.labels}>
         <View style={styles.titleRow}>
@@ -53,7 +62,9 @@ export function SubSceneRow({
       </View>
       <View style={styles.trailing}>
         {bestScore !== null && <BestScore score={bestScore} />}
-        <AppIcon icon={CaretRightIcon} size={16} color="textTertiary" weight="bold" />
+        {!isNarrow && (
+          <AppIcon icon={CaretRightIcon} size={16} color="textTertiary" weight="bold" />
+        )}
       </View>
     </PressableSurface>
   );
