@@ -15,7 +15,7 @@ async function exhaustAllowance(page: Page) {
     if (startCount === 0) await tapButton(page, '同意并开始');
     await leavePractice(page);
   }
-  await readText(page, /今日免费次数已用完/);
+  await readText(page, /免费次数已用完/);
 }
 
 async function buyFromProfile(page: Page) {

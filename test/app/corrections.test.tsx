@@ -1,6 +1,7 @@
 import { buildTurn, CHECKOUT_TURNS } from '@tabimikan/dev-mobile/src/gallery/sample-data';
 import { DOUBLE_TAP_INTERVAL_MS } from '@tabimikan/mobile/src/features/corrections/components/ReviewBar';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { closeSession } from '../support/close-session';
 import { advanceTime, pressButton, pressTab, renderApp } from '../support/render-app';
 import { createTestDevice } from '../support/test-device';
@@ -119,12 +120,27 @@ describe('a review', () => {
   test.each([
     ['iie motte imasen', '说对了！'],
     [ORIGINAL, '你的说法不太一样'],
-  ])('answers the attempt %s with %s', async (attempt, verdict) => {
+  ])('answers the attempt %s with %s', async (attempt, expectedTitle) => {
     await renderApp(createDeviceWithMistake(), { name: 'Review' });
 
     await submitAttempt(attempt);
 
-    expect(screen.getByText(verdict)).toBeOnTheScreen();
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  test('checks an attempt from the single row above the keyboard', async () => {
+    const keyboardState = jest.mocked(useKeyboardState);
+    await keyboardState.withImplementation(
+      () => true,
+      async () => {
+        await renderApp(createDeviceWithMistake(), { name: 'Review' });
+        expect(screen.queryByRole('button', { name: '直接看答案' })).toBeNull();
+
+        await submitAttempt(BETTER);
+      },
+    );
+
+    expect(screen.getByText('说对了！')).toBeOnTheScreen();
   });
 
   test('puts a dictated attempt in the input for the learner to check', async () => {
@@ -140,10 +156,20 @@ describe('a review', () => {
     expect(screen.getByText('说对了！')).toBeOnTheScreen();
   });
 
-  test('works offline, earns no points and is due again after the shown interval', async () => {
+  test('works offline and earns no points', async () => {
     const device = createDeviceWithMistake();
-    const { points } = device.launchRuntime().progress.getState();
+    const expectedPoints = device.launchRuntime().progress.getState().points;
     device.conditions.connection = 'offline';
+    await renderApp(device, { name: 'Review' });
+
+    await gradeCard(/会了/);
+
+    expect(screen.getByText('都复习完啦！')).toBeOnTheScreen();
+    expect(device.launchRuntime().progress.getState().points).toBe(expectedPoints);
+  });
+
+  test('makes a card due again after the shown interval', async () => {
+    const device = createDeviceWithMistake();
     await renderApp(device, { name: 'Corrections' });
 
     await pressButton('开始复习');
@@ -154,7 +180,6 @@ describe('a review', () => {
     await advanceTime();
 
     expect(screen.getByText('1 句待复习')).toBeOnTheScreen();
-    expect(device.launchRuntime().progress.getState().points).toBe(points);
   });
 
   test('keeps the grades so far when the app is killed', async () => {

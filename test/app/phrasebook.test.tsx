@@ -58,6 +58,13 @@ describe('phrasebook', () => {
     expect(screen.getByText('还没有收藏')).toBeOnTheScreen();
   });
 
+  test('leads from an empty bookmark list to the first Level', async () => {
+    await openPhrasebook();
+    await pressButton('收藏夹');
+    await pressButton('去挑几句');
+    expect(screen.getByRole('button', { name: '抵达日本' })).toBeSelected();
+  });
+
   test('shows a phrase full-screen, and flips it for the person opposite', async () => {
     await openPhrasebook();
     await pressButton('全屏出示：请再说慢一点。');

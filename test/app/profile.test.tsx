@@ -111,16 +111,25 @@ describe('subscription', () => {
     expect(await screen.findByText(MONTHLY_TITLE)).toBeOnTheScreen();
   });
 
-  test('Restore reports a missing connection, then restores under a new uid', async () => {
+  test('Restore reports a missing connection', async () => {
+    const device = createTestDevice();
+    device.conditions.connection = 'offline';
+    await openProfile(device);
+
+    await pressButton('恢复购买');
+
+    expect(await screen.findByText(/连不上服务器/)).toBeOnTheScreen();
+  });
+
+  test('Restore grants the purchase to a new uid', async () => {
     const device = createTestDevice();
     await device.services.billing.buy('unlimited.monthly');
     await device.services.identity.signOut();
+    // The launch check would restore the purchase before the button is pressed.
     device.conditions.connection = 'offline';
     await openProfile(device);
-    await pressButton('恢复购买');
-    await screen.findByText(/连不上服务器/);
-
     device.conditions.connection = 'online';
+
     await pressButton('恢复购买');
 
     expect(await screen.findByText(/已恢复购买/)).toBeOnTheScreen();

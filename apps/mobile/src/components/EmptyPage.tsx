@@ -1,9 +1,12 @@
 import { POSE_IMAGES } from '@tabimikan/art';
 import { EmptyState } from '@tabimikan/ui';
 import { Image } from 'expo-image';
-import type { ComponentProps, ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** In less height, as above a keyboard, the image would push the text out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 300;
 
 interface EmptyPageProps extends Pick<
   ComponentProps<typeof EmptyState>,
@@ -15,15 +18,21 @@ interface EmptyPageProps extends Pick<
 /** An empty state that fills the screen under its header, and scrolls when the text is large. */
 export function EmptyPage({ pose, ...emptyStateProps }: EmptyPageProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [hasImage, setHasImage] = useState(true);
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) =>
+        setHasImage(nativeEvent.layout.height >= MIN_ILLUSTRATED_HEIGHT)
+      }
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
     >
       <EmptyState
         {...emptyStateProps}
-        illustration={<Image aria-hidden source={POSE_IMAGES[pose]} style={styles.image} />}
+        illustration={
+          hasImage && <Image aria-hidden source={POSE_IMAGES[pose]} style={styles.image} />
+        }
       />
     </ScrollView>
   );

@@ -7,6 +7,8 @@ import { ReviewStep } from './components/ReviewStep';
 import { REVIEW_STRINGS as STRINGS } from './corrections.strings';
 import { useReview } from './useReview';
 
+const MAX_COUNTER_FONT_SCALE = 1.2;
+
 export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElement {
   const { card, cardCount, grades, formatInterval, gradeCard, startNextRound } = useReview();
 
@@ -25,7 +27,13 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
         title={STRINGS.title}
         onClose={navigation.goBack}
         trailing={
-          <NumberText variant="body" color="textSecondary" align="right" style={styles.position}>
+          <NumberText
+            variant="body"
+            color="textSecondary"
+            align="right"
+            maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
+            style={styles.counter}
+          >
             {`${grades.length + 1}/${cardCount}`}
           </NumberText>
         }
@@ -47,6 +55,6 @@ export function ReviewScreen({ navigation }: ScreenProps<'Review'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  position: { flexGrow: 1, paddingRight: SPACING.xs },
+  counter: { flexGrow: 1, paddingRight: SPACING.xs },
   progress: { marginHorizontal: SPACING.gutter },
 });

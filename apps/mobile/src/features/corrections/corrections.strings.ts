@@ -31,7 +31,7 @@ export const CORRECTIONS_STRINGS = {
 export const REVIEW_STRINGS = {
   title: '复习',
   progress: '复习进度',
-  questions: { correction: '这句话怎么说更好？', hint: '用日语怎么说？' },
+  questions: { correction: '怎么说更好？', hint: '用日语怎么说？' },
   originalLabel: '上次说',
   attemptLabel: '你的回答',
   attemptCaption: '开口说，或者打字',

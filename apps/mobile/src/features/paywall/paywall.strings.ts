@@ -17,7 +17,7 @@ export const PAYWALL_STRINGS = {
   formatMonthlyEquivalent: (price: string) => `约 ${price} / 月`,
   formatPeriodPrice: (period: string, price: string) => `每${period} ${price}`,
   formatRenewalSummary: (periodPrice: string) => `${periodPrice}，自动续订，可随时在应用商店取消`,
-  renewalTerms: '由应用商店扣款。不续订请在到期前至少 24 小时取消',
+  renewalTerms: '由应用商店扣款，不续订请至少提前 24 小时取消',
   loadingPlans: '正在获取价格',
   plansUnavailable: { title: '连不上应用商店', message: '暂时看不到价格，请检查网络后再试。' },
   reloadPlans: '重新加载',

@@ -5,8 +5,8 @@ const SIZES = [
   { name: 'display', characterWidth: 34, lineHeight: 66 },
   { name: 'large', characterWidth: 26, lineHeight: 52 },
 ] as const;
-/** The gutters and card padding; the header, meaning and button. */
-const RESERVED_SPACE = { width: 72, height: 300 };
+/** The gutters and card padding; the header and the button. */
+const RESERVED_SPACE = { width: 72, height: 240 };
 /** With fewer characters to a line, common words break. */
 const MIN_COLUMN_COUNT = 6;
 /** Lines break between words, which leaves part of each line empty. */

@@ -15,7 +15,7 @@ export const PHRASEBOOK_STRINGS = {
   noBookmarksBody: '点句子旁的书签，旅途中离线也能找到。',
   browseLevels: '去挑几句',
   noResultsTitle: '没找到这句话',
-  noResultsBody: '换个短一点的词试试，比如\n“刷卡”、「トイレ」或 sumimasen。',
+  noResultsBody: '换个短一点的词试试：\n“刷卡”、「トイレ」或 sumimasen',
   flip: '倒转给对面看',
   flipBack: '转回来',
 } as const;

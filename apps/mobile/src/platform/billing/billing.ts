@@ -15,7 +15,7 @@ export type PurchaseOutcome =
   /** No payment was requested. */
   | { kind: 'server-unreachable' };
 
-export type RestoreOutcome =
+type RestoreOutcome =
   | { kind: 'restored'; entitlement: Entitlement }
   | { kind: 'nothing-to-restore' }
   | { kind: 'cancelled' }

@@ -17,8 +17,8 @@ interface ReviewAnswerProps {
 export function ReviewAnswer({ content, attempt }: ReviewAnswerProps): ReactElement {
   const hasAttempt = attempt !== '';
   const isMatch = hasAttempt && isMatchingAttempt(attempt, content);
-  const verdict = isMatch ? STRINGS.matchTitle : STRINGS.mismatchTitle;
-  const announcement = hasAttempt ? verdict : STRINGS.answerTitle;
+  const resultTitle = isMatch ? STRINGS.matchTitle : STRINGS.mismatchTitle;
+  const announcement = hasAttempt ? resultTitle : STRINGS.answerTitle;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
@@ -28,9 +28,9 @@ export function ReviewAnswer({ content, attempt }: ReviewAnswerProps): ReactElem
         <Callout
           tone={isMatch ? 'success' : 'info'}
           icon={isMatch ? CheckCircleIcon : InfoIcon}
-          title={verdict}
+          title={resultTitle}
           message={isMatch ? undefined : STRINGS.mismatchMessage}
-          style={styles.verdict}
+          style={styles.result}
         >
           <AppText variant="heading" weight="regular" font="japanese">
             {attempt}
@@ -44,5 +44,5 @@ export function ReviewAnswer({ content, attempt }: ReviewAnswerProps): ReactElem
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.gap },
-  verdict: { paddingVertical: SPACING.lg },
+  result: { paddingVertical: SPACING.lg },
 });

@@ -5,6 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortLayout } from '../../../components/useIsShortLayout';
 import type { ReviewCard } from '../../../state/corrections/card.schema';
 import { REVIEW_STRINGS as STRINGS } from '../corrections.strings';
 import { AttemptForm } from './AttemptForm';
@@ -24,6 +25,7 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
   const [submittedAttempt, setSubmittedAttempt] = useState<string | null>(null);
   const isRevealed = submittedAttempt !== null;
   const isTyping = isKeyboardVisible && !isRevealed;
+  const isQuestionCompact = useIsShortLayout() && isTyping;
   const scrollViewRef = useRef<ScrollView>(null);
 
   return (
@@ -36,12 +38,12 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
       <ScrollView
         key={isRevealed ? 'answer' : 'question'}
         ref={scrollViewRef}
-        // The line to answer ends the card, and stays visible as the keyboard takes its room.
+        // Keeps the end of the question visible while the keyboard shrinks the viewport.
         onLayout={() => isTyping && scrollViewRef.current?.scrollToEnd({ animated: false })}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {!isTyping && (
+        {!isQuestionCompact && (
           <View style={styles.heading}>
             <Image aria-hidden source={POSE_IMAGES.reading} style={styles.image} />
             <View style={styles.container}>
@@ -58,7 +60,7 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
           {isRevealed ? (
             <ReviewAnswer content={content} attempt={submittedAttempt} />
           ) : (
-            <ReviewQuestion content={content} isCompact={isTyping} />
+            <ReviewQuestion content={content} isCompact={isQuestionCompact} />
           )}
         </FadeInView>
       </ScrollView>

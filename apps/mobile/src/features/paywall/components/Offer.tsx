@@ -3,6 +3,7 @@ import { AppText, BottomBar, Button, ScreenHeader, SPACING } from '@tabimikan/ui
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortLayout } from '../../../components/useIsShortLayout';
 import type { StackParamList } from '../../../platform/routes';
 import { usePracticeAccess } from '../../../state/allowance/usePracticeAccess';
 import { useRestorePurchases } from '../../../state/entitlement/useRestorePurchases';
@@ -22,6 +23,8 @@ interface OfferProps {
 
 export function Offer({ isBuying, onBuy, onOpenDocument, onClose }: OfferProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // The header floats only where the content fits, so that no plan scrolls under its button.
+  const isHeaderFloating = !useIsShortLayout();
   const access = usePracticeAccess();
   const plans = usePlans();
   const { isRestoring, restorePurchases } = useRestorePurchases();
@@ -30,8 +33,11 @@ export function Offer({ isBuying, onBuy, onOpenDocument, onClose }: OfferProps):
 
   return (
     <>
-      <ScreenHeader onClose={onClose} style={styles.header} />
-      <ScrollView style={{ marginTop: insets.top }} contentContainerStyle={styles.content}>
+      <ScreenHeader onClose={onClose} style={isHeaderFloating && styles.floatingHeader} />
+      <ScrollView
+        style={isHeaderFloating && { marginTop: insets.top }}
+        contentContainerStyle={styles.content}
+      >
         <OfferSummary
           freeSessionCount={access.kind === 'free' ? access.sessionCount : 0}
           plans={<PlanList plans={plans} isDisabled={isBusy} />}
@@ -70,7 +76,7 @@ export function Offer({ isBuying, onBuy, onOpenDocument, onClose }: OfferProps):
 }
 
 const styles = StyleSheet.create({
-  header: { left: 0, position: 'absolute', top: 0, zIndex: 1 },
+  floatingHeader: { left: 0, position: 'absolute', top: 0, zIndex: 1 },
   content: { gap: SPACING.gap, padding: SPACING.gutter, paddingTop: SPACING.sm },
   links: {
     columnGap: SPACING.xs,

@@ -5,8 +5,9 @@ import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClock
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { InfinityIcon } from 'phosphor-react-native/src/icons/Infinity';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CircleMarker } from '../../../components/CircleMarker';
+import { useIsShortLayout } from '../../../components/useIsShortLayout';
 import { PAYWALL_STRINGS } from '../paywall.strings';
 
 const BENEFITS = [
@@ -15,17 +16,13 @@ const BENEFITS = [
   { icon: DeviceMobileIcon, label: PAYWALL_STRINGS.benefits.restore },
 ];
 
-/** Below this window height at normal text size, the benefits would push the plans off the screen. */
-const MIN_REGULAR_HEIGHT = 760;
-
 interface OfferSummaryProps {
   freeSessionCount: number;
   plans: ReactNode;
 }
 
 export function OfferSummary({ freeSessionCount, plans }: OfferSummaryProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = useIsShortLayout();
 
   return (
     <>
@@ -64,7 +61,7 @@ export function OfferSummary({ freeSessionCount, plans }: OfferSummaryProps): Re
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', gap: SPACING.xxs },
   pose: { height: 164, width: 164 },
-  smallPose: { height: 96, width: 96 },
+  smallPose: { height: 72, width: 72 },
   benefits: { gap: SPACING.md },
   benefit: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
   label: { flex: 1 },
