@@ -12,9 +12,10 @@ function convertRomaji(romaji: string): string {
   return toHiragana(romaji.replace(/(.)\u0304/g, '$1$1'));
 }
 
+/** Lists the words of `text`, and each comma or inner full stop. */
 function splitRomajiWords(text: string): string[] {
   const romaji = text.toLowerCase().replaceAll('ō', 'ou').normalize('NFKD');
-  return romaji.match(/[a-z\u0304'-]+|\d+/g) ?? [];
+  return romaji.replace(/m(?=[bp])/g, 'n').match(/[a-z\u0304'-]+|\d+|[,.](?=\s*[a-z])/g) ?? [];
 }
 
 /** Decides by script alone, so a Japanese word written only in kanji counts as Chinese. */
@@ -23,6 +24,10 @@ export function detectLanguage(text: string): InputLanguage {
   if (/\p{Script=Han}/u.test(text)) return 'chinese';
   const kana = splitRomajiWords(text).map(convertRomaji).join('');
   return /^(?=.*[ぁ-ゖ])[^a-z]+$/.test(kana) ? 'romaji' : 'other';
+}
+
+export function isForeign(language: InputLanguage): boolean {
+  return language === 'chinese' || language === 'other';
 }
 
 /** Writes `romaji` in kana, with the loanwords of `subScene` in katakana. */

@@ -21,15 +21,30 @@ export function joinLines(lines: readonly Line[]): Line {
   };
 }
 
-/** Returns all of `line` when its translation is divided into sentences differently. */
-export function getLastSentence(line: Line): Line {
+/** Returns `line` whole when its translation cannot be divided into as many parts. */
+export function splitLine(line: Line): Line[] {
   const ja = splitSentences(line.ja);
-  const zh = splitSentences(line.zh);
-  if (ja.length !== zh.length) return line;
   const kana = splitSentences(line.kana);
-  return { ja: ja.at(-1) ?? '', kana: kana.at(-1) ?? '', zh: zh.at(-1) ?? '' };
+  const zh = [splitSentences(line.zh), splitSentences(line.zh.replaceAll('，', '。'))].find(
+    ({ length }) => length === ja.length,
+  );
+  if (zh === undefined) return [line];
+  return ja.map((sentence, index) => ({
+    ja: sentence,
+    kana: kana[index] ?? '',
+    zh: zh[index] ?? '',
+  }));
+}
+
+export function getLastSentence(line: Line): Line {
+  return splitLine(line).at(-1) ?? line;
 }
 
 export function isQuestion({ ja }: Pick<Line, 'ja'>): boolean {
   return /(か。|？|ましょう。)$/.test(ja);
+}
+
+/** True for a question that はい or いいえ cannot answer. */
+export function isOpenQuestion({ ja }: Pick<Line, 'ja'>): boolean {
+  return /何(?!か)|なん|どちら|どれ|どこ|どの|どう|いつ|いくら|いくつ/.test(ja);
 }

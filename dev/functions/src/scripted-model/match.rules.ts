@@ -1,25 +1,24 @@
 import { isSpellingVariant, type SubScene } from '@tabimikan/core';
-import { listCandidates, type Candidate } from './candidate.rules';
-import { detectLanguage } from './language.rules';
+import { listCandidates, type Candidate, type Intent } from './candidate.rules';
 import { splitSentences } from './line.rules';
-import { collectReadings, measureSimilarity, type Similarity } from './similarity.rules';
-import { SYNONYMS } from './stock-lines';
+import { findParaphrasedTaskIds } from './paraphrase.rules';
+import { collectReadings, measureSoundDistance, type Readings } from './reading.rules';
 
 export interface Match {
-  candidate: Candidate;
-  /** True when the text is the candidate's whole line, give or take a typing error. */
-  isWholeLine: boolean;
+  intent: Intent;
+  /** Only `exact` proves that the text is correct Japanese. */
+  accuracy: 'exact' | 'approximate' | 'paraphrase';
+  /** The known line that the whole text spells, or null when the text has other words. */
+  spelledLine: string | null;
 }
 
 const KEY_LENGTH_PER_TYPING_ERROR = 14;
 const MAX_TYPING_ERROR_COUNT = 2;
-const MIN_PRECISION = 0.55;
-/** The text consists of the line's keywords and hardly anything else. */
-const HIGH_PRECISION = 0.85;
-/** A task that the character has not reached needs more of its line. */
-const MIN_RECALL = { currentTask: 0.2, laterTask: 0.6 };
+const REPEAT_CRITERION_PATTERN = /to repeat|slowly|means/;
 
-function getTolerance({ keyLength }: Similarity): number {
+/** A mistake has no tolerance, since a correct line can be one letter away from it. */
+function getTolerance({ kind }: Candidate, keyLength: number): number {
+  if (kind === 'mistake') return 0;
   return Math.min(MAX_TYPING_ERROR_COUNT, Math.floor(keyLength / KEY_LENGTH_PER_TYPING_ERROR));
 }
 
@@ -29,63 +28,72 @@ function hasOtherNumber(text: string, { ja }: Candidate): boolean {
   return lineNumbers.length > 0 && textNumbers.some((number) => !lineNumbers.includes(number));
 }
 
-function isPartialAnswer(text: string, similarity: Similarity, isCurrentTask: boolean): boolean {
-  const { recall, precision, hasTopicKeyword } = similarity;
-  const isAmbiguous = !hasTopicKeyword || detectLanguage(text) === 'chinese';
-  return (
-    recall >= MIN_RECALL[isCurrentTask ? 'currentTask' : 'laterTask'] &&
-    precision >= (isAmbiguous ? HIGH_PRECISION : MIN_PRECISION)
-  );
+function findLineMatch(
+  text: string,
+  candidates: readonly Candidate[],
+  readings: Readings,
+): Match | null {
+  // Sound keys fold long vowels, so ビル and ビール differ only in writing.
+  const identical = candidates.find(({ ja }) => isSpellingVariant(text, ja, null));
+  if (identical) return { intent: identical, accuracy: 'exact', spelledLine: identical.ja };
+
+  const [closest] = candidates
+    .filter((candidate) => !hasOtherNumber(text, candidate))
+    .map((candidate) => ({ candidate, ...measureSoundDistance(text, candidate, readings) }))
+    .filter(
+      ({ candidate, editDistance, bodyEditDistance, keyLength }) =>
+        Math.min(editDistance, bodyEditDistance) <= getTolerance(candidate, keyLength),
+    )
+    .sort((a, b) => a.editDistance - b.editDistance);
+  if (closest === undefined) return null;
+  const isExact = closest.editDistance === 0;
+  return {
+    intent: closest.candidate,
+    accuracy: isExact ? 'exact' : 'approximate',
+    spelledLine: isExact ? closest.candidate.ja : null,
+  };
 }
 
-/** Returns the lines of `subScene` that `text` says: one for each sentence at most. */
+/** Returns what `text` says: known lines first, otherwise paraphrases of the tasks' replies. */
 export function findMatches(
   subScene: SubScene,
   unmetTaskIds: readonly string[],
   text: string,
 ): Match[] {
-  const lines = [...subScene.previewLines, ...subScene.keyPhrases];
-  const readings = [...SYNONYMS, ...collectReadings(lines)];
+  const [currentTaskId = ''] = unmetTaskIds;
+  const readings = collectReadings([...subScene.previewLines, ...subScene.keyPhrases]);
   const candidates = listCandidates(subScene, unmetTaskIds, readings);
+  const expectsRepeatRequest = subScene.tasks.some(
+    ({ id, criterionEn }) => id === currentTaskId && REPEAT_CRITERION_PATTERN.test(criterionEn),
+  );
 
-  function findMatch(sentence: string): Match | null {
-    // Sound keys fold long vowels, so ビル and ビール differ only in writing.
-    const identical = candidates.find(({ ja }) => isSpellingVariant(sentence, ja, null));
-    if (identical) return { candidate: identical, isWholeLine: true };
+  function matchSentence(sentence: string): Match[] {
+    const lineMatch = findLineMatch(sentence, candidates, readings);
+    if (lineMatch?.intent.kind === 'echo') return [];
+    if (lineMatch !== null && 'taskId' in lineMatch.intent) return [lineMatch];
 
-    const comparisons = candidates
-      .filter((candidate) => !hasOtherNumber(sentence, candidate))
-      .map((candidate) => ({ candidate, ...measureSimilarity(sentence, candidate, readings) }));
+    if (lineMatch?.intent.kind === 'repeat-request' && !expectsRepeatRequest) return [lineMatch];
 
-    const [closest] = comparisons
-      .filter(
-        (comparison) =>
-          Math.min(comparison.editDistance, comparison.bodyEditDistance) <=
-          getTolerance(comparison),
-      )
-      .sort((a, b) => a.editDistance - b.editDistance);
-    if (closest) {
-      const isWholeLine = closest.editDistance <= getTolerance(closest);
-      return { candidate: closest.candidate, isWholeLine };
+    const taskIds = findParaphrasedTaskIds(subScene, currentTaskId, sentence);
+    if (lineMatch === null) {
+      return taskIds.map((taskId) => ({
+        intent: { kind: 'answer', taskId },
+        accuracy: 'paraphrase',
+        spelledLine: null,
+      }));
     }
-
-    const [partial] = comparisons
-      .filter(
-        ({ candidate, ...similarity }) =>
-          candidate.kind === 'answer' &&
-          unmetTaskIds.includes(candidate.taskId) &&
-          isPartialAnswer(sentence, similarity, candidate.taskId === unmetTaskIds[0]),
-      )
-      .sort((a, b) => b.precision - a.precision);
-    return partial ? { candidate: partial.candidate, isWholeLine: false } : null;
+    // A stock line or key phrase, such as はい or 袋はいりません, can also answer a task.
+    const [taskId] = taskIds;
+    return [
+      taskId === undefined ? lineMatch : { ...lineMatch, intent: { kind: 'answer', taskId } },
+    ];
   }
 
-  const match = findMatch(text);
   const sentences = splitSentences(text);
-  if (match?.isWholeLine || sentences.length === 1) return match ? [match] : [];
-
-  const sentenceMatches = sentences
-    .flatMap((sentence) => findMatch(sentence) ?? [])
-    .map(({ candidate }) => ({ candidate, isWholeLine: false }));
-  return match ? [match, ...sentenceMatches] : sentenceMatches;
+  if (sentences.length === 1 || findLineMatch(text, candidates, readings) !== null) {
+    return matchSentence(text);
+  }
+  return sentences
+    .flatMap(matchSentence)
+    .map(({ intent }) => ({ intent, accuracy: 'paraphrase', spelledLine: null }));
 }

@@ -1,4 +1,4 @@
-import { getSuggestedReplies, type Turn } from '@tabimikan/core';
+import { getSuggestedReplies, MAX_QUALITY, type Turn } from '@tabimikan/core';
 import { generateTurn } from '@tabimikan/functions/src/model/generate-turn';
 import { CHECKOUT, createTurnContext } from '@tabimikan/functions/test/turn-context';
 import { describe, expect, it } from 'vitest';
@@ -13,7 +13,7 @@ async function playTurn(earlierTurns: Turn[], text: string) {
 }
 
 /** Plays the checkout with its hints up to `taskId`, then says `text`. */
-async function sayAtTask(taskId: string, text: string) {
+async function sendTextAtTask(taskId: string, text: string) {
   const turns: Turn[] = [];
   for (const { id } of CHECKOUT.tasks) {
     if (id === taskId) break;
@@ -36,9 +36,13 @@ describe('the scripted checkout', () => {
     ['payment', 'クレジットカードでお願いします'],
     ['payment', 'Suicaでお願いします'],
     ['payment', '現金'],
+    ['payment', '支払いは現金でお願いします'],
+    ['payment', 'PayPayは使えますか'],
+    ['point-card', 'nai desu'],
     ['receipt', 'reshiito kudasai'],
+    ['receipt', '領収書をいただけますか'],
   ])('meets %s with %s, uncorrected', async (taskId, text) => {
-    const turn = await sayAtTask(taskId, text);
+    const turn = await sendTextAtTask(taskId, text);
     expect(turn.tasksMet.at(-1)).toBe(taskId);
     expect(turn.correction).toBeNull();
   });
@@ -47,25 +51,51 @@ describe('the scripted checkout', () => {
     ['bag', 'いらっしゃいませ'],
     ['bag', 'レジ袋はご利用ですか'],
     ['bag', '袋子'],
+    ['bag', 'もう一度お願いします'],
+    ['bag', 'はい、バナナです'],
     ['payment', 'はい'],
+    ['payment', '猫で払います'],
+    ['receipt', 'レシートはいりません'],
     ['payment', 'バナナでお願いします'],
     ['receipt', 'ありがとうございます'],
   ])('does not meet %s with %s', async (taskId, text) => {
-    expect((await sayAtTask(taskId, text)).tasksMet).not.toContain(taskId);
+    expect((await sendTextAtTask(taskId, text)).tasksMet).not.toContain(taskId);
   });
 
   it('meets one task for each sentence', async () => {
-    const turn = await sayAtTask('bag', '袋はいりません。カードでお願いします。');
+    const turn = await sendTextAtTask('bag', '袋はいりません。カードでお願いします。');
     expect(turn.tasksMet).toEqual(['bag', 'payment']);
   });
 
+  it('meets two tasks in one sentence', async () => {
+    const turn = await sendTextAtTask('payment', '現金で、レシートもください');
+    expect(turn.tasksMet.slice(-2)).toEqual(['payment', 'receipt']);
+  });
+
+  it.each([
+    ['bag', '袋はいるないです'],
+    ['point-card', 'ポイントカードはいません'],
+    ['receipt', 'レシートをもらいますか'],
+  ])('at %s, gives the broken %s less than the top grade', async (taskId, text) => {
+    expect((await sendTextAtTask(taskId, text)).quality).toBeLessThan(MAX_QUALITY);
+  });
+
+  it('answers a question before it moves on', async () => {
+    const turn = await sendTextAtTask('payment', 'アリペイは使えますか');
+    expect(turn.replyJa).toMatch(/^はい、大丈夫ですよ。.*商品です。$/);
+  });
+
+  it('hints at what a Chinese line means', async () => {
+    expect((await sendTextAtTask('bag', '我不要袋子')).hint?.ja).toBe('袋はいりません。');
+  });
+
   it('returns to the open question after a later task is met', async () => {
-    const turn = await sayAtTask('bag', 'カードでお願いします。');
+    const turn = await sendTextAtTask('bag', 'カードでお願いします。');
     expect(turn.replyJa).toBe('はい、わかりました。レジ袋はご利用ですか。');
   });
 
   it('shows a mistake typed in romaji as Japanese, and corrects it', async () => {
-    expect(await sayAtTask('payment', 'kaado wo haraimasu')).toMatchObject({
+    expect(await sendTextAtTask('payment', 'kaado wo haraimasu')).toMatchObject({
       inputLanguage: 'romaji',
       transliteratedInput: 'カードを払います。',
       correction: { better: 'カードで払います。' },
@@ -73,11 +103,11 @@ describe('the scripted checkout', () => {
   });
 
   it.each([
-    ['我不要袋子', 'chinese'],
+    ['怎么说', 'chinese'],
     ['no bag please', 'other'],
     ['すみません、わかりません', 'japanese'],
   ])('answers %s with the question and a hint', async (text, inputLanguage) => {
-    expect(await sayAtTask('bag', text)).toMatchObject({
+    expect(await sendTextAtTask('bag', text)).toMatchObject({
       inputLanguage,
       replyJa: expect.stringContaining('レジ袋はご利用ですか。'),
       hint: { ja: 'はい、一枚お願いします。' },

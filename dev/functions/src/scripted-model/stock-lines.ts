@@ -1,7 +1,14 @@
 /** What the scripted character says when the content has no line for the occasion. */
 export const STOCK_LINES = {
   acknowledge: { ja: 'はい、わかりました。', kana: 'はい、 わかりました。', zh: '好的，明白了。' },
-  respond: { ja: 'はい、どうも。', kana: 'はい、 どうも。', zh: '好的，谢谢。' },
+  affirm: {
+    ja: 'はい、大丈夫ですよ。',
+    kana: 'はい、 だいじょうぶ です よ。',
+    zh: '可以，没问题。',
+  },
+  listen: { ja: 'はい。', kana: 'はい。', zh: '嗯。' },
+  greet: { ja: 'こんにちは。', kana: 'こんにちは。', zh: '您好。' },
+  returnThanks: { ja: 'どういたしまして。', kana: 'どう いたしまして。', zh: '不客气。' },
   defer: {
     ja: 'それは、あとで確認しますね。',
     kana: 'それ は、 あと で かくにん します ね。',
@@ -39,7 +46,37 @@ function listLines(kanaByJa: Record<string, string>): { ja: string; kana: string
 }
 
 /** Learner lines that are understood in every sub-scene. */
-export const YES_NO_ANSWERS = listLines({
+export const REPEAT_REQUESTS = listLines({
+  わかりません: 'わかりません',
+  分かりません: 'わかりません',
+  よくわかりません: 'よく わかりません',
+  日本語がよく分かりません: 'にほんご が よく わかりません',
+  もう一度: 'もう いちど',
+  もう一度お願いします: 'もう いちど おねがい します',
+  もう一回お願いします: 'もう いっかい おねがい します',
+  もう一度言ってください: 'もう いちど いって ください',
+  もう少しゆっくりお願いします: 'もう すこし ゆっくり おねがい します',
+  ゆっくり話してください: 'ゆっくり はなして ください',
+  どういう意味ですか: 'どういう いみ です か',
+  ゆっくりお願いします: 'ゆっくり おねがい します',
+});
+
+export const GREETINGS = listLines({
+  こんにちは: 'こんにちは',
+  こんばんは: 'こんばんは',
+  おはようございます: 'おはよう ございます',
+});
+
+export const THANKS = listLines({
+  ありがとう: 'ありがとう',
+  ありがとうございます: 'ありがとう ございます',
+  ありがとうございました: 'ありがとう ございました',
+});
+
+export const COURTESIES = listLines({
+  すみません: 'すみません',
+  わかりました: 'わかりました',
+  どうぞ: 'どうぞ',
   はい: 'はい',
   ええ: 'ええ',
   いいえ: 'いいえ',
@@ -57,27 +94,3 @@ export const YES_NO_ANSWERS = listLines({
   結構です: 'けっこう です',
   お願いします: 'おねがい します',
 });
-
-export const REPEAT_REQUESTS = listLines({
-  わかりません: 'わかりません',
-  分かりません: 'わかりません',
-  よくわかりません: 'よく わかりません',
-  日本語がよく分かりません: 'にほんご が よく わかりません',
-  もう一度: 'もう いちど',
-  もう一度お願いします: 'もう いちど おねがい します',
-  もう一度言ってください: 'もう いちど いって ください',
-  ゆっくりお願いします: 'ゆっくり おねがい します',
-});
-
-export const COURTESIES = listLines({
-  こんにちは: 'こんにちは',
-  こんばんは: 'こんばんは',
-  おはようございます: 'おはよう ございます',
-  すみません: 'すみません',
-  ありがとう: 'ありがとう',
-  ありがとうございます: 'ありがとう ございます',
-  わかりました: 'わかりました',
-});
-
-/** Full names that the content shortens. */
-export const SYNONYMS = Object.entries({ クレジットカード: 'カード' });
