@@ -81,12 +81,12 @@ describe('a practice', () => {
 describe('concurrency', () => {
   it('grants three of ten simultaneous starts', async () => {
     const { call } = await createEmulatorUser();
-    const start = () =>
+    const startPractice = () =>
       call('startPractice', { subSceneId, localDate: '2027-03-01' }).then(
         () => 'granted',
         (error) => error.details.reason,
       );
-    const outcomes = await Promise.all(Array.from({ length: 10 }, start));
+    const outcomes = await Promise.all(Array.from({ length: 10 }, startPractice));
     expect(outcomes.sort()).toEqual([...Array(7).fill('daily-limit'), ...Array(3).fill('granted')]);
   });
 
@@ -151,6 +151,11 @@ describe('devOptions', () => {
       createError('not-found', 'unknown-session'),
     );
     expect(await call('endPractice', { sessionId })).toMatchObject({ score: null });
+  });
+
+  it('runs no handler for a warm-up', async () => {
+    const { call } = await createEmulatorUser();
+    expect(await call('startPractice', { subSceneId, devOptions: { isWarmUp: true } })).toBeNull();
   });
 
   it('reports the scripted model', async () => {

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 const devOptionsSchema = z.object({
   clockOffsetMs: z.number().default(0),
+  /** Starts the function's worker and its Firestore connection, and runs no handler. */
+  isWarmUp: z.boolean().default(false),
   modelFault: z.enum(['none', 'timeout', 'malformed', 'refusal']).default('none'),
 });
 

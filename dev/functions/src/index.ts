@@ -6,6 +6,7 @@ import type { Model } from '@tabimikan/functions/src/model/model';
 import { parseModelSettings } from '@tabimikan/functions/src/model/model-settings';
 import { createOpenAiModel } from '@tabimikan/functions/src/model/openai-model';
 import { createFakeModel } from '@tabimikan/functions/test/fake-model';
+import { getFirestore } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { parseDevOptions, type DevOptions } from './dev-options.schema';
 import { createFakePurchaseVerifiers } from './fake-purchase-verifier';
@@ -18,7 +19,7 @@ const hasModelSettings = Boolean(
   process.env.MODEL_API_KEY && process.env.MODEL_BASE_URL && process.env.MODEL_NAME,
 );
 const modelSettings = hasModelSettings ? parseModelSettings(process.env) : null;
-const workingModel = modelSettings
+const defaultModel = modelSettings
   ? createOpenAiModel(modelSettings)
   : createScriptedModel({ chunkDelayMs: SCRIPTED_CHUNK_DELAY_MS });
 
@@ -31,15 +32,23 @@ const clock: Clock = {
 const model: Model = {
   complete(context, options) {
     const fault = devOptions.getStore()?.modelFault ?? 'none';
-    return (fault === 'none' ? workingModel : createFakeModel([fault])).complete(context, options);
+    return (fault === 'none' ? defaultModel : createFakeModel([fault])).complete(context, options);
   },
 };
+
+const warmUpWorker = onCall(async () => {
+  await getFirestore().doc('dev/warm-up').get();
+  return null;
+});
 
 /** Applies each request's `devOptions` to that request only. */
 function withDevOptions(cloudFunction: CloudFunction): CloudFunction {
   return new Proxy(cloudFunction, {
-    apply: (target, _thisArgument, [request, response]: Parameters<CloudFunction>) =>
-      devOptions.run(parseDevOptions(request.body), () => target(request, response)),
+    apply: (target, _thisArgument, [request, response]: Parameters<CloudFunction>) => {
+      const options = parseDevOptions(request.body);
+      const handleRequest = options.isWarmUp ? warmUpWorker : target;
+      return devOptions.run(options, () => handleRequest(request, response));
+    },
   });
 }
 

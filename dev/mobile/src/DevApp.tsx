@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { createMMKV } from 'react-native-mmkv';
 import { createDevServices } from './dev-services';
 import { createDevSettingsStore } from './dev-settings.store';
+import { warmUpFunctions } from './emulator-client';
 import { createGalleryServices } from './gallery/gallery-services';
 import type { GalleryState } from './gallery/gallery-state';
 import { GALLERY_STATES } from './gallery/gallery-states';
@@ -37,6 +38,7 @@ export function DevApp(): ReactElement {
   const [{ key, services, galleryState, hasMenu }, setLaunch] = useState(() => createLaunch(null));
 
   useEffect(() => {
+    void warmUpFunctions();
     globalThis.gallery = {
       states: GALLERY_STATES.map(({ id, steps = [] }) => ({ id, steps })),
       openState: (stateId) =>

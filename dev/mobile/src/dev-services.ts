@@ -21,7 +21,7 @@ interface DevServicesOptions {
   devSettings: DevSettingsStore;
   /** The app's own records. */
   storage: KeyValueStorage;
-  /** The fake store's purchases, which outlive a reinstall as a real store account does. */
+  /** The fake store's purchases, which persist across a reinstall, as in a real store account. */
   storeAccountStorage: KeyValueStorage;
   transport?: CallableTransport;
 }

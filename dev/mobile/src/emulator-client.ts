@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION } from '@tabimikan/core';
+import { FUNCTIONS_REGION, type CallableName } from '@tabimikan/core';
 import Constants from 'expo-constants';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
@@ -8,6 +8,12 @@ import firebaseConfig from '../../../firebase.dev.json';
 import { identityStorage } from './identity-storage';
 
 const { emulators } = firebaseConfig;
+const WARM_UP_CALLABLES: CallableName[] = [
+  'startPractice',
+  'sendTurn',
+  'endPractice',
+  'checkEntitlement',
+];
 
 /** The emulators run on the machine that runs Metro. The browser preview has no `hostUri`. */
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? emulators.functions.host;
@@ -18,6 +24,12 @@ connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, { disableWarn
 
 export const functions = getFunctions(firebaseApp, FUNCTIONS_REGION);
 connectFunctionsEmulator(functions, host, emulators.functions.port);
+
+/** The emulator starts one worker for each function on its first call, which takes seconds. */
+export async function warmUpFunctions(): Promise<void> {
+  const data = { devOptions: { isWarmUp: true } };
+  await Promise.allSettled(WARM_UP_CALLABLES.map((name) => httpsCallable(functions, name)(data)));
+}
 
 /** Resolves with null when the dev server runs the scripted model. */
 export async function fetchModelName(): Promise<string | null> {

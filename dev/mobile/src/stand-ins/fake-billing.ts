@@ -11,7 +11,7 @@ import { z } from 'zod';
 export type FakeStoreMode = 'normal' | 'unreachable' | 'cancel' | 'pending';
 
 interface FakeStoreDependencies {
-  /** Stands for the store account: a purchase is restorable for as long as this survives. */
+  /** The store account: a purchase is restorable until this storage is cleared. */
   storage: KeyValueStorage;
   clock: { now(): Date };
   getMode(): FakeStoreMode;
