@@ -23,7 +23,7 @@ export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
         '下载“日语”；没有日语，就先装一个支持日语的引擎',
       ],
     },
-    note: '暂时不装也没关系，可以照着假名和罗马字读。',
+    note: '暂时不装也行，可以照着假名读。',
   },
   'permission-denied': {
     title: '还不能用麦克风',
@@ -49,7 +49,7 @@ export const HELP_TEXTS: Record<HelpTopic, HelpText> = {
         '在设备端识别里下载“日语”，再回来试',
       ],
     },
-    note: '也可以切到日语键盘，用键盘上的话筒听写。',
+    note: '也可以用键盘上的话筒听写，或打字。',
   },
 };
 
