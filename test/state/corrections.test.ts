@@ -62,7 +62,7 @@ describe('closing a session', () => {
     const { tasks, previewLines } = runtime.catalog.getSubScene(CHECKOUT_ID);
     const reply = previewLines.find((line) => line.taskId === 'bag' && line.speaker === 'learner');
     expect(listDueCards(runtime)).toMatchObject([
-      { content: { source: 'task', promptZh: tasks[0]?.promptZh, hint: { ja: reply?.ja } } },
+      { content: { taskPromptZh: tasks[0]?.promptZh, hint: { ja: reply?.ja } } },
     ]);
   });
 
@@ -70,7 +70,7 @@ describe('closing a session', () => {
     const turn = buildTurn({ text: '我要袋子', inputLanguage: 'chinese', hint: BAG_HINT });
 
     expect(listDueCards(closeSession(createTestDevice(), { turns: [turn] }))).toMatchObject([
-      { content: { source: 'learner', promptZh: '我要袋子', hint: BAG_HINT } },
+      { content: { taskPromptZh: null, hint: BAG_HINT } },
     ]);
   });
 

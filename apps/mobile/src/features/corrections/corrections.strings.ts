@@ -19,7 +19,7 @@ export const CORRECTIONS_STRINGS = {
   due: '待复习',
   removed: '已从错句本移除',
   undo: '撤销',
-  hintPromptLabels: { task: '任务是', learner: '你想说' },
+  taskLabel: '任务是',
   formatDueCount: (count: number): string => `${count} 句待复习`,
   formatNextReview: (dueDate: string, today: string): string =>
     `下次复习：${formatDueDate(dueDate, today)}`,
@@ -56,6 +56,7 @@ export const REVIEW_STRINGS = {
   formatDueDate,
   attemptPlaceholder: 'にほんご / romaji',
   formatContext: (zh: string): string => `对方：${zh}`,
+  meaningLabel: '想表达',
   formatMeaning: (zh: string): string => `意思：${zh}`,
   formatGradeLabel: (grade: string, interval: string): string => `${grade}，${interval}再复习`,
   formatRemainingCount: (count: number): string => `还有 ${count} 句待复习`,

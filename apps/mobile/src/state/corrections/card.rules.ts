@@ -21,7 +21,8 @@ function listTurnContents(turn: Turn, contextZh: string): CardContent[] {
   const contents: CardContent[] = [];
   if (correction !== null) contents.push({ kind: 'correction', contextZh, ...correction });
   if (turn.inputLanguage === 'chinese' && turn.hint !== null) {
-    contents.push({ kind: 'hint', source: 'learner', promptZh: turn.text, hint: turn.hint });
+    // The hint may answer the task instead of translating `turn.text`, so that text is not kept.
+    contents.push({ kind: 'hint', taskPromptZh: null, hint: turn.hint });
   }
   return contents;
 }
@@ -31,7 +32,7 @@ function listTaskHintContents(subScene: SubScene, hintedTaskIds: string[]): Card
     const [reply] = getSuggestedReplies(subScene, id);
     if (!hintedTaskIds.includes(id) || reply === undefined) return [];
     const hint = { ja: reply.ja, kana: reply.kana, zh: reply.zh };
-    return { kind: 'hint', source: 'task', promptZh, hint };
+    return { kind: 'hint', taskPromptZh: promptZh, hint };
   });
 }
 

@@ -15,9 +15,8 @@ const cardContentSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('hint'),
-    /** Whether `promptZh` is a task's prompt or the Chinese that the learner wrote. */
-    source: z.enum(['task', 'learner']),
-    promptZh: z.string(),
+    /** Null for the hint that followed Chinese input. */
+    taskPromptZh: z.string().nullable(),
     hint: japaneseLineSchema,
   }),
 ]);

@@ -14,8 +14,7 @@ const NEW_CARD: ReviewCard = {
   schedule: null,
   content: {
     kind: 'hint',
-    source: 'learner',
-    promptZh: '要',
+    taskPromptZh: null,
     hint: { ja: 'はい。', kana: 'はい。', zh: '要。' },
   },
 };

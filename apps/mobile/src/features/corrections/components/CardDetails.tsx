@@ -21,7 +21,11 @@ export function CardDetails({ content, originalLabel, children }: CardDetailsPro
   ) : (
     <HintCard
       hint={content.hint}
-      prompt={{ label: STRINGS.hintPromptLabels[content.source], textZh: content.promptZh }}
+      prompt={
+        content.taskPromptZh === null
+          ? null
+          : { label: STRINGS.taskLabel, textZh: content.taskPromptZh }
+      }
       showRomaji={showRomaji}
     >
       {children}

@@ -31,13 +31,17 @@ export function ReviewQuestion({ content, isCompact }: ReviewQuestionProps): Rea
     </Card>
   ) : (
     <Card style={cardStyle}>
-      <Badge label={CORRECTIONS_STRINGS.hintPromptLabels[content.source]} />
+      <Badge
+        label={content.taskPromptZh === null ? STRINGS.meaningLabel : CORRECTIONS_STRINGS.taskLabel}
+      />
       <AppText variant={isCompact ? 'heading' : 'title'} weight="regular" align="center">
-        {content.promptZh}
+        {content.taskPromptZh ?? content.hint.zh}
       </AppText>
-      <AppText color="textSecondary" align="center">
-        {STRINGS.formatMeaning(content.hint.zh)}
-      </AppText>
+      {content.taskPromptZh !== null && (
+        <AppText color="textSecondary" align="center">
+          {STRINGS.formatMeaning(content.hint.zh)}
+        </AppText>
+      )}
     </Card>
   );
 }

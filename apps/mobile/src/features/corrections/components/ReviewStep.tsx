@@ -3,8 +3,8 @@ import { AppText, FadeInView, SPACING } from '@tabimikan/ui';
 import { Image } from 'expo-image';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardLayout } from '../../../components/KeyboardLayout';
 import { useIsShortLayout } from '../../../components/useIsShortLayout';
 import type { ReviewCard } from '../../../state/corrections/card.schema';
 import { REVIEW_STRINGS as STRINGS } from '../corrections.strings';
@@ -20,7 +20,6 @@ interface ReviewStepProps extends GradeBarProps {
 /** One card: its question, then its answer. */
 export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactElement {
   const { content, titleZh } = card;
-  const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [submittedAttempt, setSubmittedAttempt] = useState<string | null>(null);
   const isRevealed = submittedAttempt !== null;
@@ -29,12 +28,7 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
   const scrollViewRef = useRef<ScrollView>(null);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the bottom inset that BottomBar adds.
-      keyboardVerticalOffset={Math.min(0, SPACING.md - insets.bottom)}
-      style={styles.container}
-    >
+    <KeyboardLayout>
       <ScrollView
         key={isRevealed ? 'answer' : 'question'}
         ref={scrollViewRef}
@@ -69,7 +63,7 @@ export function ReviewStep({ card, ...gradeBarProps }: ReviewStepProps): ReactEl
       ) : (
         <AttemptForm isCompact={isTyping} onSubmit={setSubmittedAttempt} />
       )}
-    </KeyboardAvoidingView>
+    </KeyboardLayout>
   );
 }
 
