@@ -69,3 +69,8 @@ test.each(['恐龙', '。？', '.*', '🍊', 'zzz', 'あ'.repeat(500) + 'ぬ'.re
     expect(searchTexts(query)).toEqual([]);
   },
 );
+
+test('finds the same phrases by a Chinese synonym', () => {
+  expect(searchTexts('卫生间')).toEqual(expect.arrayContaining(searchTexts('厕所')));
+  expect(searchTexts('卫生间')).not.toEqual([]);
+});

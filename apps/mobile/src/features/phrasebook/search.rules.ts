@@ -1,4 +1,5 @@
 import { toSoundKey, type Phrase } from '@tabimikan/core';
+import { expandSynonyms } from './synonyms.rules';
 
 export interface SearchEntry {
   phrase: Phrase;
@@ -44,7 +45,7 @@ function rankEntry(entry: SearchEntry, { textKey, soundKey }: Term): number | nu
   return entry.titleKey.includes(textKey) ? RANKS.title : null;
 }
 
-function findMatches(entries: readonly SearchEntry[], text: string): SearchEntry[] {
+function findTermMatches(entries: readonly SearchEntry[], text: string): SearchEntry[] {
   const term = createTerm(text);
   if (term.textKey === '') return [];
   const entriesByRank = Object.values(RANKS).map((): SearchEntry[] => []);
@@ -53,6 +54,10 @@ function findMatches(entries: readonly SearchEntry[], text: string): SearchEntry
     if (rank !== null) entriesByRank[rank]?.push(entry);
   }
   return entriesByRank.flat();
+}
+
+function findMatches(entries: readonly SearchEntry[], text: string): SearchEntry[] {
+  return [...new Set(expandSynonyms(text).flatMap((variant) => findTermMatches(entries, variant)))];
 }
 
 /** Requires every word in any order, and ignores a romaji syllable that is still being typed. */
