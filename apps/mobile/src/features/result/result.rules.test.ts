@@ -17,9 +17,9 @@ test.each([
 });
 
 test.each<[InputLanguage, number, string | null]>([
-  ['japanese', 5.9, null],
-  ['japanese', 6, 'praise'],
-  ['romaji', 6.1, 'praise'],
+  ['japanese', 8.9, null],
+  ['japanese', 9, 'praise'],
+  ['romaji', 9.1, 'praise'],
   ['chinese', 0, 'no-japanese'],
   ['other', 0, 'no-japanese'],
 ])('uncorrected %s input of quality %d gets %s', (inputLanguage, quality, expectedFeedback) => {

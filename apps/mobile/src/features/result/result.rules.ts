@@ -1,8 +1,8 @@
 import { getSuggestedReplies, type PreviewLine, type SubScene, type Task } from '@tabimikan/core';
 import type { EndedSession } from '../../state/sessions/session.schema';
 
-/** An off-topic line has a low grade and no correction, and is no reason for praise. */
-const MIN_PRAISED_QUALITY = 6;
+/** A stiff or off-topic line has a lower grade and no correction, and is no reason for praise. */
+const MIN_PRAISED_QUALITY = 9;
 
 export type Outcome = 'all-tasks' | 'some-tasks' | 'no-tasks' | 'no-turns';
 
