@@ -10,6 +10,7 @@ import { createStyles } from '../theme/create-styles';
 import { selectStyles } from '../theme/select-styles';
 import { MOTION } from '../tokens/motion';
 import { OverlayHost, useIsTopModal } from './OverlayHost';
+import { useToast } from './ToastProvider';
 
 interface ModalLayerProps {
   isOpen: boolean;
@@ -37,14 +38,18 @@ export function ModalLayer({ children, ...props }: ModalLayerProps): ReactElemen
 function ScrimModal({ isOpen, onClose, label, children }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const isTopModal = useIsTopModal();
+  const { hideToast } = useToast();
   const opacity = useSharedValue(0);
 
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
+    if (isOpen) {
+      Keyboard.dismiss();
+      hideToast();
+    }
     opacity.set(
       withTiming(isOpen ? 1 : 0, { duration: MOTION.fadeMs, reduceMotion: ReduceMotion.Never }),
     );
-  }, [isOpen, opacity]);
+  }, [hideToast, isOpen, opacity]);
 
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

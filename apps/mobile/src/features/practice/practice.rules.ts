@@ -1,4 +1,10 @@
-import { MAX_LEARNER_TURNS, type InputLanguage, type SubScene } from '@tabimikan/core';
+import {
+  findFirstUnmetTask,
+  getSuggestedReplies,
+  MAX_LEARNER_TURNS,
+  type InputLanguage,
+  type SubScene,
+} from '@tabimikan/core';
 import type { Session } from '../../state/sessions/session.schema';
 
 const KANA_PATTERN = /[ぁ-ヿ]/;
@@ -14,9 +20,11 @@ export function guessInputLanguage(text: string): InputLanguage {
   return LATIN_PATTERN.test(text) ? 'romaji' : 'chinese';
 }
 
-/** The lines that the speech recognizer should expect. */
-export function getLearnerPhrases({ previewLines, keyPhrases }: SubScene): string[] {
-  return [...previewLines, ...keyPhrases]
+/** The lines that the speech recognizer should expect, those of the first unmet task first. */
+export function getLearnerPhrases(subScene: SubScene, tasksMet: readonly string[]): string[] {
+  const task = findFirstUnmetTask(subScene, tasksMet);
+  const taskReplies = task === null ? [] : getSuggestedReplies(subScene, task.id);
+  return [...new Set([...taskReplies, ...subScene.previewLines, ...subScene.keyPhrases])]
     .filter(({ speaker }) => speaker === 'learner')
     .map(({ ja }) => ja);
 }

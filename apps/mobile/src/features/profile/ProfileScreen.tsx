@@ -1,13 +1,11 @@
-import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { AppText, ListRow, Screen, SPACING } from '@tabimikan/ui';
+import { AppText, ListRow } from '@tabimikan/ui';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MascotBanner } from '../../components/MascotBanner';
+import { TabLayout } from '../../components/TabLayout';
 import type { TabScreenProps } from '../../platform/routes';
 import { useRestorePurchases } from '../../state/entitlement/useRestorePurchases';
 import { PracticeSettings } from './components/PracticeSettings';
@@ -18,55 +16,45 @@ import { PROFILE_STRINGS } from './profile.strings';
 import { useSubscriptionSummary } from './useSubscriptionSummary';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
-  const insets = useSafeAreaInsets();
-  const tabBarHeight = useBottomTabBarHeight();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const subscription = useSubscriptionSummary(() =>
     navigation.navigate('Paywall', { subSceneId: null }),
   );
 
   return (
-    <Screen style={{ paddingTop: insets.top }}>
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: tabBarHeight + SPACING.gap }]}
-      >
-        <AppText role="heading" variant="display">
-          {PROFILE_STRINGS.title}
-        </AppText>
-        <MascotBanner pose="travel" {...subscription} />
-        <ProgressTotals />
-        <PracticeSettings />
-        <RowGroup>
-          <ListRow
-            title={PROFILE_STRINGS.history}
-            icon={ClockCounterClockwiseIcon}
-            onPress={() => navigation.navigate('History')}
-          />
-          <ListRow
-            title={PROFILE_STRINGS.restore}
-            icon={ArrowsClockwiseIcon}
-            isLoading={isRestoring}
-            onPress={restorePurchases}
-          />
-          <ListRow
-            title={PROFILE_STRINGS.privacy}
-            icon={ShieldCheckIcon}
-            onPress={() => navigation.navigate('PrivacySettings')}
-          />
-          <ListRow
-            title={PROFILE_STRINGS.about}
-            icon={InfoIcon}
-            onPress={() => navigation.navigate('About')}
-          />
-        </RowGroup>
-        <RowGroup>
-          <ResetProgressRow />
-        </RowGroup>
-      </ScrollView>
-    </Screen>
+    <TabLayout>
+      <AppText role="heading" variant="display">
+        {PROFILE_STRINGS.title}
+      </AppText>
+      <MascotBanner pose="travel" {...subscription} />
+      <ProgressTotals />
+      <PracticeSettings />
+      <RowGroup>
+        <ListRow
+          title={PROFILE_STRINGS.history}
+          icon={ClockCounterClockwiseIcon}
+          onPress={() => navigation.navigate('History')}
+        />
+        <ListRow
+          title={PROFILE_STRINGS.restore}
+          icon={ArrowsClockwiseIcon}
+          isLoading={isRestoring}
+          onPress={restorePurchases}
+        />
+        <ListRow
+          title={PROFILE_STRINGS.privacy}
+          icon={ShieldCheckIcon}
+          onPress={() => navigation.navigate('PrivacySettings')}
+        />
+        <ListRow
+          title={PROFILE_STRINGS.about}
+          icon={InfoIcon}
+          onPress={() => navigation.navigate('About')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ResetProgressRow />
+      </RowGroup>
+    </TabLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
-});

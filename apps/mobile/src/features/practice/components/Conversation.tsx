@@ -2,8 +2,7 @@ import { getTasksMet } from '@tabimikan/core';
 import { BottomBar, Button, Screen, SPACING } from '@tabimikan/ui';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardLayout } from '../../../components/KeyboardLayout';
 import { getLearnerPhrases, getRemainingTurnCount } from '../practice.rules';
 import { PRACTICE_STRINGS } from '../practice.strings';
 import { useConversation, type ConversationOptions } from '../useConversation';
@@ -22,10 +21,10 @@ import { TaskHint } from './TaskHint';
 
 export function Conversation(props: ConversationOptions): ReactElement {
   const { session, isActive, navigation } = props;
-  const insets = useSafeAreaInsets();
   const { composerRef, subScene, status, isFinished, hintTask, sheet, exit, ...conversation } =
     useConversation(props);
   const acceptsTurns = isActive && !isFinished && !exit.isEnding;
+  const tasksMet = getTasksMet(session.turns);
   const isSending = status.kind === 'sending';
   const closeSheet = (): void => conversation.setSheet(null);
 
@@ -63,7 +62,7 @@ export function Conversation(props: ConversationOptions): ReactElement {
         )}
         <Composer
           ref={composerRef}
-          expectedPhrases={getLearnerPhrases(subScene)}
+          expectedPhrases={getLearnerPhrases(subScene, tasksMet)}
           isHintOpen={hintTask !== null}
           isSending={isSending}
           onToggleHint={conversation.toggleHint}
@@ -75,19 +74,14 @@ export function Conversation(props: ConversationOptions): ReactElement {
 
   return (
     <Screen>
-      {/* The keyboard covers the bottom inset, which BottomBar would otherwise keep above it. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={Math.min(0, SPACING.md - insets.bottom)}
-        style={styles.fill}
-      >
+      <KeyboardLayout>
         <PracticeHeader
           subScene={subScene}
           remainingTurnCount={acceptsTurns ? getRemainingTurnCount(session) : null}
           onLeave={navigation.goBack}
           onEnd={exit.openEndDialog}
         >
-          <TaskChecklist subScene={subScene} tasksMet={getTasksMet(session.turns)} />
+          <TaskChecklist subScene={subScene} tasksMet={tasksMet} />
         </PracticeHeader>
         <MessageList
           session={session}
@@ -112,7 +106,7 @@ export function Conversation(props: ConversationOptions): ReactElement {
           onRestart={conversation.restartPractice}
         />
         {renderFooter()}
-      </KeyboardAvoidingView>
+      </KeyboardLayout>
       <CorrectionSheet
         correction={sheet?.kind === 'correction' ? sheet.correction : null}
         onClose={closeSheet}
@@ -133,6 +127,5 @@ export function Conversation(props: ConversationOptions): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   composerBar: { flexShrink: 1, paddingHorizontal: SPACING.md, paddingTop: 10 },
 });
