@@ -16,6 +16,11 @@ describe('isJapaneseReply', () => {
     'お怪我はありませんか。我慢しないでください。',
     '合計2,400円。',
     '了解。',
+    '明日元の場所に戻してください。',
+    '今日元気がないですね。',
+    '友好的な方ですね。',
+    'ネットワーク名は sakura free wifi です。',
+    '『谢谢』は中国語ですね。',
   ])('accepts %s', (text) => {
     expect(isJapaneseReply(text)).toBe(true);
   });
@@ -25,6 +30,8 @@ describe('isJapaneseReply', () => {
     'かしこまりました。请稍等。',
     'はい。一共三百四十日元。',
     'はい、结账在收银台。',
+    'かしこまりました。一共五百円。',
+    'はい。需要袋子。',
     '张伟様，您好。',
     'Certainly. One moment, please.',
     'はい。Please wait a moment.',
