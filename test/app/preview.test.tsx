@@ -2,7 +2,7 @@ import { CHECKOUT_ID, seedPoints } from '@tabimikan/dev-mobile/src/gallery/sampl
 import { FAKE_UTTERANCE_MS } from '@tabimikan/dev-mobile/src/stand-ins/fake-synthesizer';
 import { GROWTH_STRINGS } from '@tabimikan/mobile/src/components/growth.strings';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { advanceTime, pressButton, renderApp } from '../support/render-app';
+import { advanceTime, getByQuotedText, pressButton, renderApp } from '../support/render-app';
 import { createTestDevice, type TestDevice } from '../support/test-device';
 
 const VIEWPORT_HEIGHT = 700;
@@ -56,7 +56,7 @@ describe('content', () => {
     const lines = [...previewLines, ...keyPhrases];
     const notes = commonMistakes.map(({ noteZh }) => noteZh);
     for (const text of [descriptionZh, ...lines.map(({ zh }) => zh), ...notes, ...tipsZh]) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
+      expect(getByQuotedText(text)).toBeOnTheScreen();
     }
     expect(screen.getAllByText('或')).toHaveLength(4);
     expect(screen.getAllByLabelText('朗读')).toHaveLength(lines.length + commonMistakes.length);
@@ -220,7 +220,7 @@ describe('Easter egg', () => {
     for (const expectedTip of travelTipsZh.slice(0, 2)) {
       await openPreview(device);
       await pressLabel('小橘');
-      expect(screen.getByText(expectedTip)).toBeOnTheScreen();
+      expect(getByQuotedText(expectedTip)).toBeOnTheScreen();
       screen.unmount();
     }
     random.mockRestore();

@@ -26,6 +26,11 @@ export async function renderApp(device: TestDevice, route?: StackRoute) {
   await advanceTime();
 }
 
+/** Finds Chinese text whose 「」 quotations are rendered with word joiners. */
+export function getByQuotedText(text: string) {
+  return screen.getByText(text, { normalizer: (value) => value.replaceAll('\u2060', '') });
+}
+
 async function pressElement(role: string, name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();

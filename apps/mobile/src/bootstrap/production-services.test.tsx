@@ -41,6 +41,9 @@ function launchApp() {
   return jest.requireActual('./production-services').createProductionServices();
 }
 
+// Firebase Auth leaves its request timeout running after a failed request.
+jest.useFakeTimers({ advanceTimers: true });
+
 beforeEach(() => {
   // Firebase starts long timers, which would keep the test process alive.
   jest.useFakeTimers({ advanceTimers: true });

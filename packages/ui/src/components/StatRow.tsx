@@ -28,12 +28,14 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
             aria-label={[label, value, suffix].join(' ').trim()}
             style={styles.stat}
           >
-            <NumberText color={color} align="center">
-              {value}
+            <View style={styles.figure}>
+              <NumberText color={color}>{value}</NumberText>
               {suffix !== undefined && (
-                <NumberText variant="caption" color="textTertiary">{` ${suffix}`}</NumberText>
+                <NumberText variant="caption" color="textTertiary">
+                  {suffix}
+                </NumberText>
               )}
-            </NumberText>
+            </View>
             <AppText variant="label" color="textTertiary" align="center">
               {label}
             </AppText>
@@ -46,5 +48,12 @@ export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: SPACING.md },
+  figure: {
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
   stat: { flex: 1, paddingHorizontal: SPACING.xs },
 });

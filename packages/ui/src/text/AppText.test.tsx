@@ -12,7 +12,19 @@ it('sets a 「」 quotation in the Japanese font when it spans several children'
   const word = '直通';
   render(<AppText>日语说「{word}」。</AppText>);
 
-  expect(screen.getByText('「直通」')).toHaveStyle({ fontFamily: 'ZenMaruGothic-Medium' });
+  expect(screen.getByText('「\u2060直\u2060通\u2060」')).toHaveStyle({
+    fontFamily: 'ZenMaruGothic-Medium',
+  });
+});
+
+it.each([
+  ['「ありがとうござ」', true],
+  ['「ありがとうござい」', true],
+  ['「ありがとうございま」', false],
+])('keeps %s on one line: %s', (quote, isUnbroken) => {
+  render(<AppText>日语说{quote}。</AppText>);
+
+  expect(screen.queryByText(/\u2060/) !== null).toBe(isUnbroken);
 });
 
 it('sets numbers in Nunito at the weight of the text', () => {

@@ -9,12 +9,20 @@ export interface FontRun {
 }
 
 const NUMBER_PATTERN = /([+¥]?\d+(?:[.,/:]\d+)*%?)/;
+const WORD_JOINER = '\u2060';
+/** A longer quotation may not fit on one line of a narrow screen. */
+const MAX_UNBROKEN_QUOTE_LENGTH = 10;
+
+function preventLineBreaks(quote: string): string {
+  const characters = Array.from(quote);
+  return characters.length > MAX_UNBROKEN_QUOTE_LENGTH ? quote : characters.join(WORD_JOINER);
+}
 
 /** Splits Chinese text into runs: 「」 quotations are Japanese and numbers are Latin. */
 export function splitFontRuns(chineseText: string): FontRun[] {
   return splitJapaneseQuotes(chineseText)
     .flatMap(({ text, isJapanese }): FontRun[] =>
-      isJapanese ? [{ text, font: 'japanese' }] : splitNumberRuns(text),
+      isJapanese ? [{ text: preventLineBreaks(text), font: 'japanese' }] : splitNumberRuns(text),
     )
     .filter((run) => run.text !== '');
 }

@@ -71,7 +71,12 @@ export const SUB_SCENE_STATES: GalleryState[] = [
     id: 'sub-scene-offline-retried',
     route: SUB_SCENE_ROUTE,
     devSettings: { connection: 'offline' },
-    steps: [TAP_START, { kind: 'tap', label: '重试' }, { kind: 'wait-for-text', text: '还是不行' }],
+    steps: [
+      TAP_START,
+      { kind: 'wait', durationMs: 1_000 },
+      { kind: 'tap', label: '重试' },
+      { kind: 'wait-for-text', text: '还是不行' },
+    ],
   },
   {
     id: 'sub-scene-unreachable',
