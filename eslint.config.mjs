@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
-import typescript from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const APP = './apps/mobile/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
@@ -36,7 +36,7 @@ export default defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],
-    extends: [typescript.configs.strict],
+    extends: [typescriptConfigs.strict],
     rules: {
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

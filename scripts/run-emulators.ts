@@ -20,9 +20,8 @@ function writeLanConfig(): string {
 }
 
 function describeModel(): string {
-  const { MODEL_API_KEY, MODEL_BASE_URL, MODEL_NAME } = process.env;
-  return MODEL_API_KEY && MODEL_BASE_URL && MODEL_NAME
-    ? MODEL_NAME
+  return process.env.MODEL_API_KEY && process.env.MODEL_BASE_URL && process.env.MODEL_NAME
+    ? process.env.MODEL_NAME
     : 'scripted (set MODEL_API_KEY, MODEL_BASE_URL and MODEL_NAME for a real one)';
 }
 

@@ -21,35 +21,41 @@ describe.each([
   ['memory', createMemoryDocumentStore()],
 ])('the %s document store', (_name, store) => {
   const createPath = () => `users/${randomUUID()}`;
-  const write = (path: string, fields: Record<string, unknown>) =>
+  const writeDocument = (path: string, fields: Record<string, unknown>) =>
     store.update(path, anyFieldsSchema, () => fields);
-  const read = (path: string) => store.read(path, anyFieldsSchema);
+  const readDocument = (path: string) => store.read(path, anyFieldsSchema);
 
   it('replaces the returned fields whole and preserves the others', async () => {
     const path = createPath();
-    await write(path, { expiresAt: new Date(0), nested: { a: 1 } });
-    await write(path, { nested: { b: 2 } });
-    expect(await read(path)).toEqual({ expiresAt: new Date(0), nested: { b: 2 } });
+    await writeDocument(path, { expiresAt: new Date(0), nested: { a: 1 } });
+    await writeDocument(path, { nested: { b: 2 } });
+    expect(await readDocument(path)).toEqual({ expiresAt: new Date(0), nested: { b: 2 } });
   });
 
   it('writes nothing when modify returns null', async () => {
     const path = createPath();
     await store.update(path, counterSchema, () => null);
-    expect(await read(path)).toBeNull();
+    expect(await readDocument(path)).toBeNull();
   });
 
   it('loses none of 20 concurrent updates', async () => {
     const path = createPath();
-    const increment = () =>
+    const incrementCount = () =>
       store.update(path, counterSchema, (current) => ({ count: (current?.count ?? 0) + 1 }));
-    await Promise.all(Array.from({ length: 20 }, increment));
-    expect(await read(path)).toEqual({ count: 20 });
+    await Promise.all(Array.from({ length: 20 }, incrementCount));
+    expect(await readDocument(path)).toEqual({ count: 20 });
   });
 
   it('deletes a document with its subcollections', async () => {
     const path = createPath();
-    await Promise.all([write(path, { count: 1 }), write(`${path}/sessions/a`, { count: 1 })]);
+    await Promise.all([
+      writeDocument(path, { count: 1 }),
+      writeDocument(`${path}/sessions/a`, { count: 1 }),
+    ]);
     await store.deleteRecursively(path);
-    expect([await read(path), await read(`${path}/sessions/a`)]).toEqual([null, null]);
+    expect([await readDocument(path), await readDocument(`${path}/sessions/a`)]).toEqual([
+      null,
+      null,
+    ]);
   });
 });

@@ -54,7 +54,7 @@ const TOKEN_PATTERN = new RegExp(`(${RUBY_RUN})|([${KANA}])|[^]`, 'gu');
 const WORD_OR_PUNCTUATION_PATTERN = new RegExp(`([${SPOKEN}]+)|\\S`, 'gu');
 const KANA_ONLY_PATTERN = new RegExp(`^[${KANA}]+$`);
 
-function tokenize(ja: string): Token[] {
+function splitTokens(ja: string): Token[] {
   return Array.from(ja.matchAll(TOKEN_PATTERN), ([text, ruby, kana]): Token => {
     if (ruby !== undefined) return { kind: 'ruby', text };
     return { kind: kana === undefined ? 'punctuation' : 'kana', text };
@@ -130,7 +130,7 @@ export function findAlignment(ja: string, kana: string): Alignment | null {
   const reading = parseReading(kana);
   if (reading === null) return null;
 
-  const tokens = tokenize(ja);
+  const tokens = splitTokens(ja);
   let paths: Path[] = [{ cost: 0, isAmbiguous: false, end: 0, previous: null }];
   for (const token of tokens) paths = extendPaths(paths, token, reading);
   const path = paths.find(({ end }) => end === reading.text.length);

@@ -31,7 +31,7 @@ const POLITE_ENDING_PATTERN = /^(?:ません|ました|ます)$/;
 /** Up to this many common hiragana between two edits are a coincidence, not a common word. */
 const MAX_COINCIDENCE_LENGTH = 2;
 
-function tokenize(text: string): Token[] {
+function splitTokens(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
     text: match[0],
     start: match.index,
@@ -55,7 +55,7 @@ function isInflectionEdit(edit: Edit, nextText: string): boolean {
 }
 
 function findEdits(original: string, better: string): Edit[] {
-  const remaining = { original: tokenize(original), better: tokenize(better) };
+  const remaining = { original: splitTokens(original), better: splitTokens(better) };
   const changes = diffArrays(remaining.original, remaining.better, {
     comparator: (a, b) => a.text === b.text,
   });
