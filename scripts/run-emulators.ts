@@ -48,6 +48,8 @@ function main(): void {
     : positionals.join(' ');
   if (values.app) printInstructions(values.lan);
 
+  // The tests are the given command, and they expect the scripted model.
+  const modelOverride = positionals.length > 0 ? { MODEL_API_KEY: '' } : {};
   const firebase = spawn(
     'firebase',
     [
@@ -55,7 +57,7 @@ function main(): void {
       ...['--config', values.lan ? writeLanConfig() : 'firebase.dev.json'],
       ...['--project', 'demo-tabimikan', '--only', 'auth,firestore,functions'],
     ],
-    { env: { ...process.env, ...TOOL_ENVIRONMENT }, stdio: 'inherit' },
+    { env: { ...process.env, ...TOOL_ENVIRONMENT, ...modelOverride }, stdio: 'inherit' },
   );
   // The terminal sends Ctrl-C to the child as well; a second signal would skip its cleanup.
   process.on('SIGINT', () => {});
