@@ -12,7 +12,7 @@ export function launchBrowser(): Promise<Browser> {
   });
 }
 
-/** Opens a page with empty storage that can reach only this machine. */
+/** Opens a page with empty storage that can reach only `LOOPBACK_HOSTS`. */
 export async function openPhonePage(
   browser: Browser,
   options: BrowserContextOptions = {},

@@ -27,7 +27,7 @@ function describeModel(): string {
 
 function printInstructions(isLan: boolean): void {
   const phoneAccess = isLan
-    ? "open the development build and enter this machine's LAN address, port 8081"
+    ? "open the development build and enter this computer's LAN address, port 8081"
     : 'run `npm run dev -- --lan` and open a development build (see docs/development.md)';
   console.log(`
   Tabimikan is starting. Ctrl-C stops everything.
@@ -48,7 +48,7 @@ function main(): void {
     : positionals.join(' ');
   if (values.app) printInstructions(values.lan);
 
-  // The tests are the given command, and they expect the scripted model.
+  // A positional command runs the tests, which expect the scripted model.
   const modelOverride = positionals.length > 0 ? { MODEL_API_KEY: '' } : {};
   const firebase = spawn(
     'firebase',

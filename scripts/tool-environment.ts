@@ -1,4 +1,4 @@
-/** Keeps the Firebase and Expo command-line tools from contacting other hosts. */
+/** Turns off telemetry, update checks and metadata lookups in the Firebase and Expo CLIs. */
 export const TOOL_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_OFFLINE: '1',

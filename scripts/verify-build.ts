@@ -25,9 +25,9 @@ function readJson<Value>(path: string, schema: z.ZodType<Value>): Value {
   return schema.parse(JSON.parse(readFileSync(path, 'utf8')));
 }
 
-function reportCheck(isPassed: boolean, description: string): void {
-  console.log(`${isPassed ? 'ok  ' : 'FAIL'} ${description}`);
-  if (!isPassed) process.exitCode = 1;
+function reportCheck(hasPassed: boolean, description: string): void {
+  console.log(`${hasPassed ? 'ok  ' : 'FAIL'} ${description}`);
+  if (!hasPassed) process.exitCode = 1;
 }
 
 function checkSources(bundleName: string, sourcePaths: string[]): void {

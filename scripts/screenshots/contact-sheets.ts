@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 const COLUMN_COUNT = 5;
-const GAP = 16;
+const GAP_PIXELS = 16;
 
 /** Writes `imagePaths` side by side, `COLUMN_COUNT` to a file. Returns the files' paths. */
 export async function writeContactSheets(
@@ -15,14 +15,14 @@ export async function writeContactSheets(
     const images = await Promise.all(
       rowPaths.map(async (path, column) => ({
         input: await sharp(path).resize(size).toBuffer(),
-        left: GAP + column * (size.width + GAP),
-        top: GAP,
+        left: GAP_PIXELS + column * (size.width + GAP_PIXELS),
+        top: GAP_PIXELS,
       })),
     );
     const sheetPath = `${pathPrefix}-${sheetPaths.length + 1}.png`;
-    const width = GAP + rowPaths.length * (size.width + GAP);
+    const width = GAP_PIXELS + rowPaths.length * (size.width + GAP_PIXELS);
     await sharp({
-      create: { width, height: size.height + 2 * GAP, channels: 3, background: '#8A8378' },
+      create: { width, height: size.height + 2 * GAP_PIXELS, channels: 3, background: '#8A8378' },
     })
       .composite(images)
       .toFile(sheetPath);

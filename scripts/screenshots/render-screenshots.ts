@@ -78,8 +78,9 @@ async function main(): Promise<void> {
   const variantNames = z
     .array(variantNameSchema)
     .parse(values.variant ?? variantNameSchema.options);
-  const stopMetro = await startMetro();
+  // Launched first, so that a missing Chromium leaves no Metro process running.
   const browser = await launchBrowser();
+  const stopMetro = await startMetro();
   try {
     for (const variantName of variantNames) await renderVariant(browser, variantName, positionals);
   } finally {

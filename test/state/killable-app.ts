@@ -6,7 +6,7 @@ import type { TestDevice } from '../support/test-device';
 export function launchKillableApp({ services }: TestDevice) {
   let remainingWriteCount = Infinity;
 
-  function writeIfAlive(write: () => void) {
+  function writeUnlessKilled(write: () => void) {
     if (remainingWriteCount > 0) write();
     remainingWriteCount -= 1;
   }
@@ -21,8 +21,8 @@ export function launchKillableApp({ services }: TestDevice) {
     },
     storage: {
       ...services.storage,
-      set: (key, value) => writeIfAlive(() => services.storage.set(key, value)),
-      remove: (key) => writeIfAlive(() => services.storage.remove(key)),
+      set: (key, value) => writeUnlessKilled(() => services.storage.set(key, value)),
+      remove: (key) => writeUnlessKilled(() => services.storage.remove(key)),
     },
   };
   return {

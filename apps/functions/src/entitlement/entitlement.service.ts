@@ -15,7 +15,7 @@ import { createPurchaseRepository, hashPurchase, type Purchase } from './purchas
 
 /** A practice start may be waiting, and the stored entitlement is the fallback. */
 const REFRESH_TIMEOUT_MS = 3_000;
-/** Leaves room within the app's 20 s deadline. */
+/** Shorter than the app's 20 s deadline. */
 const VERIFICATION_TIMEOUT_MS = 12_000;
 
 export interface EntitlementService {

@@ -4,7 +4,7 @@ import { ModelError, type Model, type TokenUsage, type TurnContext } from './mod
 import { parseModelOutput, parseReplyChunk } from './parse-model-output';
 import { buildTurn } from './turn.rules';
 
-/** Covers both attempts, and leaves room within the app's 20 s deadline. */
+/** Covers both attempts, and is shorter than the app's 20 s deadline. */
 export const MODEL_DEADLINE_MS = 16_000;
 
 const EMPTY_CHUNK: ReplyChunk = { replyJa: '', replyZh: '' };

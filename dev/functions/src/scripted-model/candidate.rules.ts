@@ -15,7 +15,7 @@ function assignIntent(lines: readonly SpokenLine[], intent: Intent): Candidate[]
   return lines.map(({ ja, kana }) => ({ ja, kana, ...intent }));
 }
 
-/** Lists candidates by priority: of two that match equally well, the earlier one wins. */
+/** Lists candidates by priority: of two that match equally well, the earlier one is selected. */
 export function listCandidates(
   subScene: SubScene,
   unmetTaskIds: readonly string[],

@@ -60,7 +60,7 @@ function measureAnswerWeight(
   return weight >= minWeight && (winsTie ? weight >= penalty : weight > penalty) ? weight : 0;
 }
 
-/** Each term counts for one task only. `currentTaskId` wins a tie. */
+/** Each term counts for one task only. A tie resolves to `currentTaskId`. */
 function selectTaskIds(
   utterance: Utterance,
   tasks: readonly TaskProfile[],

@@ -102,7 +102,7 @@ function listSteps(token: Token, reading: Reading, start: number): { end: number
   return steps;
 }
 
-/** Extends `paths` by `token`, keeping the cheapest path for each end offset. */
+/** Extends `paths` by `token`, keeping the lowest-cost path for each end offset. */
 function extendPaths(paths: readonly Path[], token: Token, reading: Reading): Path[] {
   const pathByEnd = new Map<number, Path>();
   for (const previous of paths) {
@@ -125,7 +125,7 @@ function listOffsets(path: Path): number[] {
   return offsets.reverse();
 }
 
-/** Finds the cheapest assignment of `kana` to `ja`, in O(ja.length × kana.length) time. */
+/** Finds the lowest-cost assignment of `kana` to `ja`, in O(ja.length × kana.length) time. */
 export function findAlignment(ja: string, kana: string): Alignment | null {
   const reading = parseReading(kana);
   if (reading === null) return null;

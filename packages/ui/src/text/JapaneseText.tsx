@@ -26,7 +26,7 @@ export interface JapaneseTextProps {
   /** Offsets into `ja`. */
   highlights?: readonly TextRange[];
   highlightTone?: 'danger' | 'success';
-  /** Keeps room for furigana, so that a streamed line does not move when its reading arrives. */
+  /** Reserves space for furigana, so that a streamed line does not move when its reading arrives. */
   reserveFuriganaHeight?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -35,7 +35,7 @@ export function PreviewScreen({ navigation, route }: ScreenProps<'Preview'>): Re
   const { speakLines, stopSpeaking, playingIndex } = useSpeech();
   const egg = useEasterEgg();
   const celebration = useGrowthCelebration();
-  // The first render holds one screenful. React renders the rest in the background.
+  // The first render fills one viewport. React renders the rest in the background.
   const isFullyRendered = useDeferredValue(true, false);
   const isPlaying = playingIndex !== null;
   const dialogueCards = buildDialogueSections(subScene).map((section, index, sections) => (

@@ -171,7 +171,7 @@ describe('currentEntitlement', () => {
     expect(await billing.currentEntitlement()).toEqual(row.expected);
   });
 
-  it('discards an inactive answer that a purchase has overtaken', async () => {
+  it('discards an inactive answer that a concurrent purchase has made stale', async () => {
     const { billing, checkEntitlement } = createFixture();
     checkEntitlement.mockImplementationOnce(() => billing.buy(PRODUCT_ID).then(() => INACTIVE));
     expect(await billing.currentEntitlement()).toBeNull();

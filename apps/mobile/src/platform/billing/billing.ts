@@ -92,7 +92,7 @@ export function createBilling({ storeClient, checkEntitlement }: BillingDependen
     const initialGrantCount = grantCount;
     const transactions = await storeClient.getTransactions().catch(() => null);
     const entitlement = await verifyAndFinish(transactions ?? []);
-    // An inactive answer proves nothing if the receipts were unreadable or a purchase overtook it.
+    // An inactive answer is inconclusive after unreadable receipts or a concurrent purchase.
     const isConclusive = transactions !== null && grantCount === initialGrantCount;
     return entitlement?.active || isConclusive ? entitlement : null;
   }

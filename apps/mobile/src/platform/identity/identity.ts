@@ -6,7 +6,7 @@ const INSTALL_ID_KEY = 'installId';
 export interface Identity {
   /** Resolves with the uid, creating the anonymous account if the device has none. */
   signIn(): Promise<string>;
-  /** Forgets the uid and the install id. The next `signIn` creates a new account. */
+  /** Deletes the stored uid and the install id. The next `signIn` creates a new account. */
   signOut(): Promise<void>;
   getInstallId(): Promise<string>;
 }

@@ -24,7 +24,7 @@ const MAX_INPUT_FONT_SCALE = 1.6;
 interface AttemptFormProps {
   /** `attempt` is empty when the learner asks for the answer without trying. */
   onSubmit(attempt: string): void;
-  /** One row, which leaves room for the question above the keyboard. */
+  /** One row, which leaves space for the question above the keyboard. */
   isCompact: boolean;
 }
 

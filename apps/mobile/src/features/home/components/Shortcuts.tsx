@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     gap: SPACING.sm,
-    // Equal widths side by side; a tile that needs more room wraps onto its own row.
+    // Equal widths side by side; a tile that needs more width wraps onto its own row.
     minWidth: '47%',
     paddingHorizontal: SPACING.md,
     paddingVertical: 14,

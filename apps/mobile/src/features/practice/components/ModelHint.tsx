@@ -14,7 +14,7 @@ interface ModelHintProps {
   onFill: ((text: string) => void) | null;
 }
 
-/** The line that the model suggests when the learner wrote Chinese or is stuck. */
+/** The line that the model suggests when the learner wrote Chinese or cannot answer. */
 export function ModelHint({ line, isAfterChinese, onFill }: ModelHintProps): ReactElement {
   const marginLeft = usePortraitOffset();
   return (

@@ -23,7 +23,7 @@ interface RetryToastProps {
   onRestart(): void;
 }
 
-/** It has no timer, and takes room above the composer so that it covers no message. */
+/** It has no timer, and takes space above the composer so that it covers no message. */
 export function RetryToast({
   status,
   canRetry,

@@ -11,7 +11,7 @@ const ICONS = {
   upcoming: { icon: CircleIcon, color: 'textTertiary', weight: 'regular' },
 } as const;
 
-/** The checklist stays on screen, so larger text would leave no room for the messages. */
+/** The checklist stays on screen, so larger text would leave no space for the messages. */
 export const MAX_CHECKLIST_FONT_SCALE = 1.6;
 
 export interface TaskRowProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PROFILE_STRINGS } from '../profile.strings';
 
-/** At normal text size. With less room, a description wraps under its badge. */
+/** At normal text size. With less width, a description wraps under its badge. */
 const MIN_DESCRIPTION_WIDTH = 130;
 
 /** What a destructive action removes and what it keeps. */
