@@ -20,7 +20,7 @@ const config: KnipConfig = {
       ignoreDependencies: ['expo-system-ui'],
     },
     'dev/mobile': {
-      entry: ['**/*.web.{ts,tsx}'],
+      entry: ['index.web.ts'],
       ignoreDependencies: [
         'expo-iap',
         'expo-secure-store',

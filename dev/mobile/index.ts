@@ -1,5 +1,4 @@
-import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { Root } from './src/Root';
+import { PhoneRoot } from './src/phone/PhoneRoot';
 
-registerRootComponent(Root);
+registerRootComponent(PhoneRoot);

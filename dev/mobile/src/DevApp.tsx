@@ -1,7 +1,7 @@
 import { App } from '@tabimikan/mobile/src/bootstrap/App';
-import type { Services } from '@tabimikan/mobile/src/platform/services';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { createMMKV } from 'react-native-mmkv';
+import type { DevPlatform } from './dev-platform';
 import { createDevServices } from './dev-services';
 import { createDevSettingsStore } from './dev-settings.store';
 import { warmUpFunctions } from './emulator-client';
@@ -11,17 +11,12 @@ import { GALLERY_STATES } from './gallery/gallery-states';
 import { createNavigationState } from './gallery/navigation-state';
 import { DevMenu } from './menu/DevMenu';
 
+const appStorage = createMMKV();
 const devStorage = createMMKV({ id: 'dev' });
 const devSettings = createDevSettingsStore(devStorage);
-const liveServices = createDevServices({
-  devSettings,
-  storage: createMMKV(),
-  storeAccountStorage: devStorage,
-});
 
 interface Launch {
   key: number;
-  services: Services;
   galleryState: GalleryState | null;
   hasMenu: boolean;
 }
@@ -30,12 +25,25 @@ let launchCount = 0;
 
 function createLaunch(galleryState: GalleryState | null, hasMenu = true): Launch {
   launchCount += 1;
-  const services = galleryState ? createGalleryServices(galleryState) : liveServices;
-  return { key: launchCount, services, galleryState, hasMenu };
+  return { key: launchCount, galleryState, hasMenu };
 }
 
-export function DevApp(): ReactElement {
-  const [{ key, services, galleryState, hasMenu }, setLaunch] = useState(() => createLaunch(null));
+export function DevApp({ platform }: { platform: DevPlatform }): ReactElement {
+  const [liveServices] = useState(() =>
+    createDevServices({
+      platform,
+      devSettings,
+      storage: appStorage,
+      storeAccountStorage: devStorage,
+    }),
+  );
+  const [launch, setLaunch] = useState(() => createLaunch(null));
+  const { key, galleryState, hasMenu } = launch;
+  const services = useMemo(
+    () =>
+      launch.galleryState ? createGalleryServices(platform, launch.galleryState) : liveServices,
+    [launch, liveServices, platform],
+  );
 
   useEffect(() => {
     void warmUpFunctions();
@@ -57,6 +65,7 @@ export function DevApp(): ReactElement {
       />
       {hasMenu && (
         <DevMenu
+          MenuTrigger={platform.MenuTrigger}
           devSettings={devSettings}
           services={liveServices}
           onLaunch={(state) => setLaunch(createLaunch(state))}

@@ -2,22 +2,20 @@ import {
   createBackend,
   type CallableTransport,
 } from '@tabimikan/mobile/src/platform/backend/backend.client';
-import { createFirebaseTransport } from '@tabimikan/mobile/src/platform/backend/firebase-transport';
 import { createVerifiedBilling } from '@tabimikan/mobile/src/platform/billing/verified-billing';
 import type { Clock } from '@tabimikan/mobile/src/platform/clock';
-import { createIdentity } from '@tabimikan/mobile/src/platform/identity/identity';
 import { deviceNetwork, type Network } from '@tabimikan/mobile/src/platform/network';
 import type { Services } from '@tabimikan/mobile/src/platform/services';
 import type { KeyValueStorage } from '@tabimikan/mobile/src/platform/storage/key-value-storage';
 import { systemClock } from '@tabimikan/mobile/src/platform/system-clock';
 import { randomUUID } from 'expo-crypto';
+import type { DevPlatform } from './dev-platform';
 import type { DevSettingsStore } from './dev-settings.store';
-import { auth, functions } from './emulator-client';
-import { identityStorage } from './identity-storage';
-import { createSpeechServices } from './speech-services';
+import { emulatorTransport } from './emulator-client';
 import { createFakeStoreClient } from './stand-ins/fake-billing';
 
 interface DevServicesOptions {
+  platform: DevPlatform;
   devSettings: DevSettingsStore;
   /** The app's own records. */
   storage: KeyValueStorage;
@@ -25,14 +23,6 @@ interface DevServicesOptions {
   storeAccountStorage: KeyValueStorage;
   transport?: CallableTransport;
 }
-
-const identity = createIdentity({
-  auth,
-  secureStorage: identityStorage.secureStorage,
-  createUuid: randomUUID,
-});
-
-export const emulatorTransport = createFirebaseTransport(functions);
 
 function createDevClock(devSettings: DevSettingsStore): Clock {
   return {
@@ -46,6 +36,7 @@ function createDevClock(devSettings: DevSettingsStore): Clock {
 
 export function createDevServices(options: DevServicesOptions): Services {
   const { devSettings, storage, storeAccountStorage, transport = emulatorTransport } = options;
+  const { identity, createSpeechServices } = options.platform;
   const clock = createDevClock(devSettings);
   const network: Network = {
     isOnline: async () =>

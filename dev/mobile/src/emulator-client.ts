@@ -1,11 +1,14 @@
 import { FUNCTIONS_REGION, type CallableName } from '@tabimikan/core';
+import { createFirebaseTransport } from '@tabimikan/mobile/src/platform/backend/firebase-transport';
+import { createIdentity, type Identity } from '@tabimikan/mobile/src/platform/identity/identity';
+import type { SecureStorage } from '@tabimikan/mobile/src/platform/storage/secure-storage';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 import firebaseConfig from '../../../firebase.dev.json';
-import { identityStorage } from './identity-storage';
 
 const { emulators } = firebaseConfig;
 const WARM_UP_CALLABLES: CallableName[] = [
@@ -19,11 +22,19 @@ const WARM_UP_CALLABLES: CallableName[] = [
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? emulators.functions.host;
 const firebaseApp = initializeApp({ projectId: 'demo-tabimikan', apiKey: 'demo-api-key' });
 
-export const auth = initializeAuth(firebaseApp, { persistence: identityStorage.authPersistence });
-connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, { disableWarnings: true });
-
-export const functions = getFunctions(firebaseApp, FUNCTIONS_REGION);
+const functions = getFunctions(firebaseApp, FUNCTIONS_REGION);
 connectFunctionsEmulator(functions, host, emulators.functions.port);
+
+export const emulatorTransport = createFirebaseTransport(functions);
+
+export function createEmulatorIdentity(
+  persistence: Persistence,
+  secureStorage: SecureStorage,
+): Identity {
+  const auth = initializeAuth(firebaseApp, { persistence });
+  connectAuthEmulator(auth, `http://${host}:${emulators.auth.port}`, { disableWarnings: true });
+  return createIdentity({ auth, secureStorage, createUuid: randomUUID });
+}
 
 /** The emulator starts one worker for each function on its first call, which takes seconds. */
 export async function warmUpFunctions(): Promise<void> {

@@ -1,14 +1,17 @@
 import type { Services } from '@tabimikan/mobile/src/platform/services';
 import { createRuntime } from '@tabimikan/mobile/src/state/runtime';
-import { createDevServices, emulatorTransport } from '../dev-services';
+import type { DevPlatform } from '../dev-platform';
+import { createDevServices } from '../dev-services';
 import { createDevSettingsStore } from '../dev-settings.store';
+import { emulatorTransport } from '../emulator-client';
 import { createMemoryStorage } from '../stand-ins/memory-storage';
 import type { GalleryState } from './gallery-state';
 
-export function createGalleryServices(state: GalleryState): Services {
+export function createGalleryServices(platform: DevPlatform, state: GalleryState): Services {
   const devSettings = createDevSettingsStore(createMemoryStorage());
   devSettings.changeSettings(state.devSettings ?? {});
   const devServices = createDevServices({
+    platform,
     devSettings,
     storage: createMemoryStorage(),
     storeAccountStorage: createMemoryStorage(),

@@ -2,16 +2,18 @@ import { Button, Screen, SPACING } from '@tabimikan/ui';
 import { useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { DevPlatform } from '../dev-platform';
 import { DevMenuOptions, type DevMenuOptionsProps } from './DevMenuOptions';
-import { DevMenuTrigger } from './DevMenuTrigger';
 
-export function DevMenu({ onLaunch, ...optionsProps }: DevMenuOptionsProps): ReactElement {
+type DevMenuProps = DevMenuOptionsProps & Pick<DevPlatform, 'MenuTrigger'>;
+
+export function DevMenu({ MenuTrigger, onLaunch, ...optionsProps }: DevMenuProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const insets = useSafeAreaInsets();
 
   return (
     <>
-      <DevMenuTrigger setIsOpen={setIsOpen} />
+      <MenuTrigger setIsOpen={setIsOpen} />
       <Modal visible={isOpen} onRequestClose={() => setIsOpen(false)}>
         <Screen style={{ paddingBottom: insets.bottom, paddingTop: insets.top }}>
           <ScrollView contentContainerStyle={styles.content}>

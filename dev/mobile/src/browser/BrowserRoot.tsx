@@ -3,9 +3,10 @@ import lottiePlayerUrl from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wa
 import type { CSSProperties, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { DevApp } from './DevApp';
-import { imitateFontScale } from './stand-ins/browser-font-scale';
-import { keepFocusAfterSubmit } from './stand-ins/browser-submit-behavior';
+import { DevApp } from '../DevApp';
+import { imitateFontScale } from '../stand-ins/browser-font-scale';
+import { keepFocusAfterSubmit } from '../stand-ins/browser-submit-behavior';
+import { browserPlatform } from './browser-platform';
 
 const MAX_PHONE_WIDTH = 600;
 const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -32,7 +33,7 @@ keepFocusAfterSubmit();
 globalThis.setFontScale = imitateFontScale;
 
 /** A wide window shows the app in a frame, so that modals and window sizes match a phone's. */
-export function Root(): ReactElement {
+export function BrowserRoot(): ReactElement {
   const { width, height } = useWindowDimensions();
   if (isWideWindow) {
     return (
@@ -45,7 +46,7 @@ export function Root(): ReactElement {
   return (
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={insets}>
-        <DevApp />
+        <DevApp platform={browserPlatform} />
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>
   );

@@ -1,8 +1,9 @@
 import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect } from 'react';
+import type { MenuTriggerProps } from '../dev-platform';
 
 /** On a phone, the menu opens from Expo's developer menu (shake the device). */
-export function DevMenuTrigger({ setIsOpen }: { setIsOpen(isOpen: boolean): void }): null {
+export function PhoneMenuTrigger({ setIsOpen }: MenuTriggerProps): null {
   useEffect(() => {
     void registerDevMenuItems([
       { name: 'Tabimikan dev menu', callback: () => setIsOpen(true), shouldCollapse: true },

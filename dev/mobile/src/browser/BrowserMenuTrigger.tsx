@@ -1,4 +1,5 @@
 import type { CSSProperties, ReactElement } from 'react';
+import type { MenuTriggerProps } from '../dev-platform';
 
 const BUTTON_STYLE: CSSProperties = {
   background: '#241C16',
@@ -15,7 +16,7 @@ const BUTTON_STYLE: CSSProperties = {
 };
 
 /** In the browser, the button sits in the status-bar inset, where the app draws no control. */
-export function DevMenuTrigger({ setIsOpen }: { setIsOpen(isOpen: boolean): void }): ReactElement {
+export function BrowserMenuTrigger({ setIsOpen }: MenuTriggerProps): ReactElement {
   return (
     <button type="button" onClick={() => setIsOpen(true)} style={BUTTON_STYLE}>
       Dev menu

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { DevApp } from './DevApp';
+import { DevApp } from '../DevApp';
+import { phonePlatform } from './phone-platform';
 
-export function Root(): ReactElement {
+export function PhoneRoot(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <DevApp />
+      <DevApp platform={phonePlatform} />
     </SafeAreaProvider>
   );
 }
