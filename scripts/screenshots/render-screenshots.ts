@@ -37,6 +37,8 @@ async function renderVariant(
   const page = await openPhonePage(browser, { viewport, colorScheme, deviceScaleFactor: 2 });
   page.on('pageerror', (error) => console.error(`Page error: ${error.message}`));
   page.on('console', (message) => {
+    // The states need no emulator, but the dev app tries to reach one at launch.
+    if (message.text().includes('ERR_CONNECTION_REFUSED')) return;
     if (message.type() === 'error') console.error(`Console: ${message.text().slice(0, 300)}`);
   });
   await page.goto(APP_URL);

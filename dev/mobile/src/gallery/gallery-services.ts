@@ -10,8 +10,10 @@ import type { GalleryState } from './gallery-state';
 export function createGalleryServices(platform: DevPlatform, state: GalleryState): Services {
   const devSettings = createDevSettingsStore(createMemoryStorage());
   devSettings.changeSettings(state.devSettings ?? {});
+  // A state that replaces its callables must also work with no Auth emulator running.
+  const signIn = (): Promise<string> => platform.identity.signIn().catch(() => 'gallery-uid');
   const devServices = createDevServices({
-    platform,
+    platform: { ...platform, identity: { ...platform.identity, signIn } },
     devSettings,
     storage: createMemoryStorage(),
     storeAccountStorage: createMemoryStorage(),
